@@ -1,0 +1,39 @@
+import {SECTION_IDS} from '../content/structure';
+import {getRecordedDate} from '../dates/storedDates';
+
+/** Returns the identity of a log entry: a section has one entry per calendar date. */
+export function getReadEntryKey({sectionId, readAt}) {
+  return `${sectionId}:${getRecordedDate(readAt)}`;
+}
+
+/** Returns the dates on which `sectionId` was read, oldest first. */
+export function getReadDates(readLog, sectionId) {
+  return readLog
+    .filter((entry) => entry.sectionId === sectionId)
+    .map(({readAt}) => getRecordedDate(readAt))
+    .sort();
+}
+
+/** Maps each section id to 'unread', 'started' or 'read'. */
+export function getSectionStates(readLog, openedSectionIds) {
+  const states = new Map(SECTION_IDS.map((id) => [id, 'unread']));
+  openedSectionIds.forEach((id) => states.set(id, 'started'));
+  readLog.forEach(({sectionId}) => states.set(sectionId, 'read'));
+  return states;
+}
+
+/**
+ * Returns the block offset at which a section opens. A section that was finished
+ * on an earlier date and not opened since is a new reading, and opens at the top.
+ */
+export function getResumeOffset(progress, readLog, todayDate) {
+  if (!progress) {
+    return 0;
+  }
+  const lastReadDate = getReadDates(readLog, progress.sectionId).pop();
+  const isNewReading =
+    lastReadDate !== undefined &&
+    lastReadDate < todayDate &&
+    getRecordedDate(progress.lastOpenedAt) <= lastReadDate;
+  return isNewReading ? 0 : progress.scrollOffset;
+}

@@ -1,0 +1,17 @@
+/** Counts the `answerIndexes` that equal the `correctIndex` of their question. */
+export function countCorrectAnswers(questions, answerIndexes) {
+  return questions.filter(
+    ({correctIndex}, index) => answerIndexes[index] === correctIndex,
+  ).length;
+}
+
+/** Returns the attempt with the highest ratio, or null when `attempts` is empty. */
+export function getBestAttempt(attempts) {
+  return attempts.reduce(
+    (best, attempt) =>
+      best === null || attempt.score / attempt.total > best.score / best.total
+        ? attempt
+        : best,
+    null,
+  );
+}

@@ -1,0 +1,111 @@
+import {toBlockOffset, toPixelOffset} from './blockOffsets';
+
+const TOLERANCE_PX = 2;
+const END_THRESHOLD_PX = 8;
+const SCROLL_COMMAND_TIMEOUT_MS = 800;
+
+function isNear(first, second) {
+  return Math.abs(first - second) <= TOLERANCE_PX;
+}
+
+/**
+ * Keeps a page of blocks at its block offset through reflows, and separates the
+ * user's scrolling from scroll events that a reflow or a command caused.
+ *
+ * `scrollTo(y, isAnimated)` moves the view. `onUserScroll(blockOffset, isAtEnd)`
+ * is called for the user's own scrolling only.
+ */
+export function createScrollTracker({
+  blockCount,
+  initialOffset,
+  scrollTo,
+  onUserScroll,
+}) {
+  const blockHeights = new Array(blockCount).fill(0);
+  let blockOffset = initialOffset;
+  let viewportHeight = 0;
+  let contentHeight = 0;
+  let currentY = 0;
+  let pendingCommand = null;
+
+  function isMeasured() {
+    return viewportHeight > 0 && contentHeight > 0 && !blockHeights.includes(0);
+  }
+
+  function moveTo(y, isAnimated) {
+    const targetY = Math.max(0, Math.min(y, contentHeight - viewportHeight));
+    if (!isNear(targetY, pendingCommand?.y ?? currentY)) {
+      const deadline = Date.now() + SCROLL_COMMAND_TIMEOUT_MS;
+      pendingCommand = {y: targetY, deadline};
+      scrollTo(targetY, isAnimated);
+    }
+  }
+
+  function restoreOffset() {
+    if (isMeasured()) {
+      moveTo(toPixelOffset(blockHeights, blockOffset), false);
+    }
+  }
+
+  function consumeCommandEvent(y) {
+    if (pendingCommand === null) {
+      return false;
+    }
+    const hasArrived = isNear(y, pendingCommand.y);
+    const hasExpired = Date.now() > pendingCommand.deadline;
+    if (hasArrived || hasExpired) {
+      pendingCommand = null;
+    }
+    return hasArrived || !hasExpired;
+  }
+
+  return {
+    getBlockOffset: () => blockOffset,
+
+    setBlockHeight(index, height) {
+      blockHeights[index] = height;
+      restoreOffset();
+    },
+
+    setViewportHeight(height) {
+      viewportHeight = height;
+      restoreOffset();
+    },
+
+    setContentHeight(height) {
+      contentHeight = height;
+      restoreOffset();
+    },
+
+    handleDragStart() {
+      pendingCommand = null;
+    },
+
+    handleScroll({contentOffset: {y}, contentSize, layoutMeasurement}) {
+      const previousY = currentY;
+      currentY = y;
+      const isReflow =
+        !isMeasured() ||
+        !isNear(contentSize.height, contentHeight) ||
+        !isNear(layoutMeasurement.height, viewportHeight);
+      if (consumeCommandEvent(y) || isReflow || y === previousY) {
+        return;
+      }
+      blockOffset = toBlockOffset(blockHeights, y);
+      const isAtEnd = y + viewportHeight >= contentHeight - END_THRESHOLD_PX;
+      onUserScroll(blockOffset, isAtEnd && y > previousY);
+    },
+
+    /** Scrolls block `index` to the upper part of the viewport unless it is fully visible. */
+    revealBlock(index, isAnimated) {
+      const top = toPixelOffset(blockHeights, index);
+      const spareHeight = Math.max(viewportHeight - blockHeights[index], 0);
+      const isVisible = top >= currentY && top <= currentY + spareHeight;
+      if (isMeasured() && !isVisible) {
+        const y = top - spareHeight / 4;
+        blockOffset = toBlockOffset(blockHeights, y);
+        moveTo(y, isAnimated);
+      }
+    },
+  };
+}
