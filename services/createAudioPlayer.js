@@ -129,7 +129,7 @@ export function createAudioPlayer() {
     play: () => TrackPlayer.play(),
     pause: () => TrackPlayer.pause(),
     seekTo: (positionSec) => TrackPlayer.seekTo(positionSec),
-    skipTo: (index) => TrackPlayer.skip(index),
+    skipTo: (index, positionSec) => TrackPlayer.skip(index, positionSec),
     setRate: (rate) => TrackPlayer.setRate(rate),
     subscribe(listener) {
       listeners.add(listener);

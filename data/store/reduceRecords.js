@@ -1,4 +1,4 @@
-import {getReadEntryKey} from '../../logic/progress/readLog';
+import {getReadEntryKey, hasReadEntry} from '../../logic/progress/readLog';
 import {isBlank} from '../../logic/reflections/reflectionText';
 import {mergeBackup} from '../storage/mergeBackup';
 import {
@@ -23,8 +23,7 @@ function replaceSectionEntry(list, entry) {
 }
 
 function appendReadEntry(records, entry) {
-  const key = getReadEntryKey(entry);
-  return records.readLog.some((other) => getReadEntryKey(other) === key)
+  return hasReadEntry(records.readLog, entry)
     ? records
     : {...records, readLog: [...records.readLog, entry]};
 }

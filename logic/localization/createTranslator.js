@@ -1,5 +1,6 @@
 import {I18n} from 'i18n-js';
 
+import {formatNumber} from './formatNumber';
 import {DEFAULT_LANGUAGE} from './languages';
 import {loadTranslations} from './loadTranslations';
 
@@ -23,7 +24,6 @@ function createI18n(lang) {
  */
 export function createTranslator(lang) {
   const i18n = createI18n(lang);
-  const numberFormat = new Intl.NumberFormat(lang);
 
   if (lang !== DEFAULT_LANGUAGE) {
     i18n.missingTranslation.register('english', (_, key, values) => {
@@ -37,6 +37,6 @@ export function createTranslator(lang) {
   return function translate(key, values) {
     return values?.count === undefined
       ? i18n.t(key, values)
-      : i18n.t(key, {...values, number: numberFormat.format(values.count)});
+      : i18n.t(key, {...values, number: formatNumber(values.count, lang)});
   };
 }

@@ -35,10 +35,13 @@ export function createPlaybackController({audioPlayer, keepAwake}) {
       }
     } else if (next.queueId !== previous.queueId) {
       sendCommand(() => audioPlayer.loadQueue(next.queue, next.queueId));
+      if (next.index > 0 || next.positionSec > 0) {
+        sendCommand(() => audioPlayer.skipTo(next.index, next.positionSec));
+      }
       sendCommand(() => audioPlayer.setRate(audioRate));
       sendPlayCommand();
     } else if (next.index !== previous.index && event.type !== 'trackChanged') {
-      sendCommand(() => audioPlayer.skipTo(next.index));
+      sendCommand(() => audioPlayer.skipTo(next.index, 0));
       sendPlayCommand();
     } else if (event.type === 'seekRequested') {
       sendCommand(() => audioPlayer.seekTo(next.positionSec));
@@ -81,8 +84,9 @@ export function createPlaybackController({audioPlayer, keepAwake}) {
       audioPlayer.subscribe((event) =>
         event.type === 'rewindRequested' ? rewind() : dispatch(event),
       ),
-    playQueue: (sectionId, queue) =>
-      dispatch({type: 'queueRequested', sectionId, queue}),
+    /** `start` is an optional `{index, positionSec}` within `queue`. */
+    playQueue: (sectionId, queue, start) =>
+      dispatch({type: 'queueRequested', sectionId, queue, start}),
     pause: () => dispatch({type: 'pauseRequested'}),
     togglePause: () =>
       dispatch({

@@ -79,8 +79,15 @@ export function reducePlayback(state, event) {
     errorCount: state.errorCount,
   };
   if (event.type === 'queueRequested') {
-    const {sectionId, queue} = event;
-    return {...resetState, sectionId, queue, status: 'loading', isActive: true};
+    const {sectionId, queue, start} = event;
+    return {
+      ...resetState,
+      sectionId,
+      queue,
+      ...start,
+      status: 'loading',
+      isActive: true,
+    };
   }
   if (event.type === 'stopRequested') {
     return state.status === 'idle' ? state : resetState;

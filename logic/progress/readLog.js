@@ -6,6 +6,12 @@ export function getReadEntryKey({sectionId, readAt}) {
   return `${sectionId}:${getRecordedDate(readAt)}`;
 }
 
+/** Returns whether `readLog` has the section of `entry` on the date of `entry`. */
+export function hasReadEntry(readLog, entry) {
+  const key = getReadEntryKey(entry);
+  return readLog.some((other) => getReadEntryKey(other) === key);
+}
+
 /** Returns the dates on which `sectionId` was read, oldest first. */
 export function getReadDates(readLog, sectionId) {
   return readLog

@@ -12,21 +12,16 @@ function isNear(first, second) {
  * Keeps a page of blocks at its block offset through reflows, and separates the
  * user's scrolling from scroll events that a reflow or a command caused.
  *
- * `scrollTo(y, isAnimated)` moves the view. `onUserScroll(blockOffset, isAtEnd)`
- * is called for the user's own scrolling only.
+ * `scrollTo(y, isAnimated)` moves the view.
  */
-export function createScrollTracker({
-  blockCount,
-  initialOffset,
-  scrollTo,
-  onUserScroll,
-}) {
+export function createScrollTracker({blockCount, initialOffset, scrollTo}) {
   const blockHeights = new Array(blockCount).fill(0);
   let blockOffset = initialOffset;
   let viewportHeight = 0;
   let contentHeight = 0;
   let currentY = 0;
   let pendingCommand = null;
+  let isFollowing = true;
 
   function isMeasured() {
     return viewportHeight > 0 && contentHeight > 0 && !blockHeights.includes(0);
@@ -81,6 +76,7 @@ export function createScrollTracker({
       pendingCommand = null;
     },
 
+    /** Returns `{isAtEnd}` for the user's own scrolling, and null for any other event. */
     handleScroll({contentOffset: {y}, contentSize, layoutMeasurement}) {
       const previousY = currentY;
       currentY = y;
@@ -89,20 +85,25 @@ export function createScrollTracker({
         !isNear(contentSize.height, contentHeight) ||
         !isNear(layoutMeasurement.height, viewportHeight);
       if (consumeCommandEvent(y) || isReflow || y === previousY) {
-        return;
+        return null;
       }
+      isFollowing = false;
       blockOffset = toBlockOffset(blockHeights, y);
       const isAtEnd = y + viewportHeight >= contentHeight - END_THRESHOLD_PX;
-      onUserScroll(blockOffset, isAtEnd && y > previousY);
+      return {isAtEnd: isAtEnd && y > previousY};
     },
 
-    /** Scrolls block `index` to the upper part of the viewport unless it is fully visible. */
-    revealBlock(index, isAnimated) {
-      const top = toPixelOffset(blockHeights, index);
-      const spareHeight = Math.max(viewportHeight - blockHeights[index], 0);
-      const isVisible = top >= currentY && top <= currentY + spareHeight;
-      if (isMeasured() && !isVisible) {
-        const y = top - spareHeight / 4;
+    /**
+     * Brings block `index` fully into view, unless the user has scrolled and the
+     * block is off screen. `isForced` overrides the user's scrolling.
+     */
+    followBlock(index, {isForced, isAnimated}) {
+      const top = toPixelOffset(blockHeights, index) - currentY;
+      const height = blockHeights[index];
+      const spareHeight = Math.max(viewportHeight - height, 0);
+      isFollowing ||= isForced || (top < viewportHeight && top + height > 0);
+      if (isMeasured() && isFollowing && (top < 0 || top > spareHeight)) {
+        const y = currentY + top - spareHeight / 4;
         blockOffset = toBlockOffset(blockHeights, y);
         moveTo(y, isAnimated);
       }

@@ -1,0 +1,77 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {COLUMN_STYLE} from '../styles/layout';
+import Icon from './Icon';
+import {usePresentation} from './presentation';
+import Heading from './text/Heading';
+import Text from './text/Text';
+import {useAnnouncement} from './useAnnouncement';
+
+/** The content of `EmptyState`, for use inside a list that already scrolls. */
+export function EmptyStateContent({
+  icon,
+  title,
+  message,
+  isError = false,
+  children,
+}) {
+  const {colors} = usePresentation();
+  useAnnouncement(isError ? (title ?? message) : null);
+  const backgroundColor = isError
+    ? colors.errorContainer
+    : colors.primaryContainer;
+  return (
+    <View style={styles.content}>
+      <View style={[styles.iconCircle, {backgroundColor}]}>
+        <Icon name={icon} size={52} color={isError ? 'error' : 'primary'} />
+      </View>
+      {title && (
+        <Heading variant="title" style={styles.text}>
+          {title}
+        </Heading>
+      )}
+      <Text variant="serif" style={[styles.text, styles.message]}>
+        {message}
+      </Text>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+/** An empty, offline or error state that fills a page. `children` are its buttons. */
+export default function EmptyState(props) {
+  return (
+    <ScrollView
+      contentContainerStyle={styles.container}
+      keyboardShouldPersistTaps="handled">
+      <EmptyStateContent {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    ...COLUMN_STYLE,
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 20,
+    paddingBottom: 64,
+  },
+  content: {
+    alignItems: 'center',
+    gap: 16,
+    paddingHorizontal: 12,
+    paddingVertical: 28,
+  },
+  iconCircle: {
+    width: 112,
+    height: 112,
+    borderRadius: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: 8,
+  },
+  text: {textAlign: 'center', maxWidth: 340},
+  message: {fontSize: 17},
+  actions: {gap: 8, minWidth: 200, maxWidth: '100%'},
+});

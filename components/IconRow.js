@@ -1,0 +1,51 @@
+import {StyleSheet, View} from 'react-native';
+
+import Touchable from './buttons/Touchable';
+import Icon from './Icon';
+import Text from './text/Text';
+
+/** An icon, a label and a hint, followed by `children`. With `onPress` it is a button. */
+export default function IconRow({
+  icon,
+  label,
+  hint,
+  isDestructive = false,
+  onPress,
+  children,
+  style,
+  ...props
+}) {
+  const content = (
+    <>
+      <Icon name={icon} size={22} color={isDestructive ? 'error' : 'primary'} />
+      <View style={styles.labels}>
+        <Text color={isDestructive ? 'error' : 'text'}>{label}</Text>
+        {hint && (
+          <Text variant="caption" color="textSecondary">
+            {hint}
+          </Text>
+        )}
+      </View>
+      {children}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={[styles.row, style]} {...props}>
+      {content}
+      {!isDestructive && <Icon name="chevron-right" color="textSecondary" />}
+    </Touchable>
+  ) : (
+    <View style={[styles.row, style]}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 52,
+    paddingVertical: 12,
+  },
+  labels: {flex: 1, gap: 2},
+});

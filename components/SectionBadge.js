@@ -1,0 +1,28 @@
+import {StyleSheet, View} from 'react-native';
+
+import {DEFAULT_LANGUAGE} from '../logic/localization/languages';
+import {COMPACT_FONT_SCALE} from '../styles/layout';
+import {usePresentation} from './presentation';
+import Text from './text/Text';
+
+/** A section number in a circle. */
+export default function SectionBadge({sectionId, isFilled = false, size = 38}) {
+  const {colors} = usePresentation();
+  const backgroundColor = isFilled ? colors.primary : colors.primaryContainer;
+  return (
+    <View style={[styles.badge, {width: size, height: size, backgroundColor}]}>
+      <Text
+        variant="subtitle"
+        lang={DEFAULT_LANGUAGE}
+        color={isFilled ? 'onPrimary' : 'onPrimaryContainer'}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={{fontSize: size * 0.41}}>
+        {sectionId}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {alignItems: 'center', justifyContent: 'center', borderRadius: 32},
+});

@@ -1,0 +1,59 @@
+import {StyleSheet, View} from 'react-native';
+
+import {getSectionText} from '../data/content/sectionAccessors';
+import Touchable from './buttons/Touchable';
+import {usePresentation} from './presentation';
+import SectionBadge from './SectionBadge';
+import ContentText from './text/ContentText';
+import ThemeTags from './ThemeTags';
+
+/**
+ * A section in a list: number, title, `children`, themes, and `marks` at the side.
+ * `title` replaces the plain title, and `details` are added to the spoken label.
+ */
+export default function SectionRow({
+  sectionId,
+  state,
+  title,
+  marks,
+  details = [],
+  children,
+  ...props
+}) {
+  const {lang, translate} = usePresentation();
+  const sectionText = getSectionText(sectionId, lang);
+  const label = [
+    translate('common.section', {sectionId}),
+    sectionText.title,
+    translate(`states.${state}`),
+    ...details,
+  ];
+  return (
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      style={styles.row}
+      {...props}>
+      <SectionBadge sectionId={sectionId} isFilled={state === 'read'} />
+      <View style={styles.body}>
+        <ContentText record={sectionText} field="title" variant="subtitle">
+          {title}
+        </ContentText>
+        {children}
+        <ThemeTags sectionId={sectionId} style={styles.themes} />
+      </View>
+      {marks}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 14,
+  },
+  body: {flex: 1, gap: 2},
+  themes: {marginTop: 3},
+});

@@ -1,0 +1,20 @@
+import {StyleSheet, View} from 'react-native';
+
+import {getSection} from '../data/content/sectionAccessors';
+import {usePresentation} from './presentation';
+import Tag from './Tag';
+
+export default function ThemeTags({sectionId, style}) {
+  const {translate} = usePresentation();
+  return (
+    <View style={[styles.tags, style]}>
+      {getSection(sectionId).themes.map((themeId) => (
+        <Tag key={themeId} label={translate(`themes.${themeId}`)} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 4},
+});

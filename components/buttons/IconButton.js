@@ -1,0 +1,29 @@
+import {StyleSheet} from 'react-native';
+
+import {MIN_TOUCH_SIZE} from '../../styles/layout';
+import Icon from '../Icon';
+import Touchable from './Touchable';
+
+export default function IconButton({
+  icon,
+  label,
+  color,
+  size,
+  style,
+  ...props
+}) {
+  return (
+    <Touchable aria-label={label} style={[styles.button, style]} {...props}>
+      <Icon name={icon} color={color} size={size} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,69 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+
+import {useStore} from '../data/store/storeHooks';
+import {usePresentation} from './presentation';
+import {useAnnouncement} from './useAnnouncement';
+
+const BRIEF_DURATION_MS = 3500;
+const LONG_DURATION_MS = 8000;
+
+const MessageContext = createContext(null);
+const ShowMessageContext = createContext(null);
+
+/** Holds the one brief message that the focused page shows. */
+export function MessageProvider({children}) {
+  const [message, setMessage] = useState(null);
+  useAnnouncement(message?.text);
+
+  useEffect(() => {
+    if (message === null) {
+      return undefined;
+    }
+    const isBrief = !message.onUndo && !message.isError;
+    const timeoutId = setTimeout(
+      () => setMessage(null),
+      isBrief ? BRIEF_DURATION_MS : LONG_DURATION_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [message]);
+
+  return (
+    <ShowMessageContext value={setMessage}>
+      <MessageContext value={message}>{children}</MessageContext>
+    </ShowMessageContext>
+  );
+}
+
+export function useCurrentMessage() {
+  return useContext(MessageContext);
+}
+
+/** Returns `showMessage({text, onUndo, isError})`. Passing null hides the message. */
+export function useShowMessage() {
+  return useContext(ShowMessageContext);
+}
+
+/** Returns `dispatch(action)`, which shows a failed write and resolves to whether it was stored. */
+export function useDispatch() {
+  const store = useStore();
+  const showMessage = useShowMessage();
+  const {translate} = usePresentation();
+  return useCallback(
+    async (action) => {
+      try {
+        await store.dispatch(action);
+        return true;
+      } catch {
+        showMessage({text: translate('storage.writeFailed'), isError: true});
+        return false;
+      }
+    },
+    [store, showMessage, translate],
+  );
+}

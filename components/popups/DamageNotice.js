@@ -1,0 +1,43 @@
+import {useStore, useStoreState} from '../../data/store/storeHooks';
+import {getRecordType} from '../../data/storage/recordKeys';
+import {usePresentation} from '../presentation';
+import Text from '../text/Text';
+import Popup from './Popup';
+
+const RECORD_LABEL_KEYS = {
+  settings: 'settings.title',
+  bookmarks: 'bookmarks.title',
+  progress: 'storage.positions',
+  fullTextPosition: 'storage.positions',
+  readLog: 'backup.readings',
+  quizAttempts: 'backup.quizAttempts',
+  reflection: 'backup.reflections',
+  draft: 'backup.drafts',
+};
+
+/** Tells the reader which kinds of stored record were found damaged. */
+export default function DamageNotice() {
+  const {translate} = usePresentation();
+  const {acknowledgeDamage} = useStore();
+  const damagedKeys = useStoreState((state) => state.damagedKeys);
+  if (damagedKeys.length === 0) {
+    return null;
+  }
+  const labelKeys = new Set(
+    damagedKeys.map(
+      (key) => RECORD_LABEL_KEYS[getRecordType(key)] ?? 'storage.otherData',
+    ),
+  );
+  return (
+    <Popup
+      title={translate('storage.damagedTitle')}
+      message={translate('storage.damaged')}
+      onClose={acknowledgeDamage}>
+      {[...labelKeys].map((labelKey) => (
+        <Text key={labelKey} variant="label">
+          {translate(labelKey)}
+        </Text>
+      ))}
+    </Popup>
+  );
+}

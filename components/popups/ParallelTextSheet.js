@@ -1,0 +1,85 @@
+import {StyleSheet, View} from 'react-native';
+
+import {settingsChanged} from '../../data/store/actions';
+import {useScriptureDisplay} from '../../data/store/useScriptureDisplay';
+import {
+  isChinese,
+  LANGUAGE_CODES,
+  LANGUAGES,
+  ORIGINAL_LANGUAGE,
+} from '../../logic/localization/languages';
+import Divider from '../Divider';
+import RadioRow from '../inputs/RadioRow';
+import SwitchRow from '../inputs/SwitchRow';
+import {useDispatch} from '../messages';
+import {usePresentation} from '../presentation';
+import Heading from '../text/Heading';
+import Sheet from './Sheet';
+
+/** Chooses the language paired with the scripture, and pinyin. */
+export default function ParallelTextSheet({onClose}) {
+  const {lang, translate} = usePresentation();
+  const {parallelLang, pinyinLang} = useScriptureDisplay();
+  const dispatch = useDispatch();
+
+  const options = [
+    {value: null, label: translate('parallel.none')},
+    ...(isChinese(lang)
+      ? []
+      : [{value: ORIGINAL_LANGUAGE, label: translate('parallel.original')}]),
+    ...LANGUAGE_CODES.filter(
+      (code) =>
+        code !== lang && (isChinese(lang) || code !== ORIGINAL_LANGUAGE),
+    ).map((code) => ({value: code, label: LANGUAGES[code].name, lang: code})),
+  ];
+
+  function changePinyin(isPinyinShown) {
+    const needsChinese = isPinyinShown && ![lang, parallelLang].some(isChinese);
+    dispatch(
+      settingsChanged({
+        isPinyinShown,
+        ...(needsChinese && {parallelLang: ORIGINAL_LANGUAGE}),
+      }),
+    );
+  }
+
+  async function selectLanguage(value) {
+    await dispatch(settingsChanged({parallelLang: value}));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={translate('parallel.title')}
+      testID="parallelSheet"
+      onClose={onClose}>
+      <SwitchRow
+        icon="record-voice-over"
+        label={translate('parallel.pinyin')}
+        testID="parallelSheet.pinyin"
+        value={pinyinLang !== null}
+        onChange={changePinyin}
+      />
+      <Divider />
+      <Heading level={3} style={styles.heading}>
+        {translate('parallel.showBeside')}
+      </Heading>
+      <View role="radiogroup" aria-label={translate('parallel.showBeside')}>
+        {options.map((option) => (
+          <RadioRow
+            key={option.value}
+            label={option.label}
+            lang={option.lang}
+            isSelected={option.value === parallelLang}
+            testID={`parallelSheet.${option.value ?? 'none'}`}
+            onPress={() => selectLanguage(option.value)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {marginTop: 16, marginBottom: 4},
+});

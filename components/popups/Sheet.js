@@ -1,0 +1,78 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {COLUMN_STYLE, READER_MARGIN} from '../../styles/layout';
+import IconButton from '../buttons/IconButton';
+import {usePresentation} from '../presentation';
+import Heading from '../text/Heading';
+import Overlay from './Overlay';
+
+/** A bottom sheet. With `hasOwnHeading`, `title` labels it and the content draws the heading. */
+export default function Sheet({
+  title,
+  hasOwnHeading = false,
+  onClose,
+  testID,
+  children,
+}) {
+  const {colors, translate} = usePresentation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay
+      label={title}
+      onClose={onClose}
+      style={[
+        styles.overlay,
+        {
+          paddingTop: insets.top + 32,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}>
+      <View
+        testID={testID}
+        style={[styles.sheet, {backgroundColor: colors.surface}]}>
+        <IconButton
+          icon="close"
+          color="textSecondary"
+          label={translate('common.close')}
+          testID={`${testID}.close`}
+          onPress={onClose}
+          style={[styles.closeButton, {backgroundColor: colors.surface}]}
+        />
+        {!hasOwnHeading && (
+          <Heading variant="header" style={styles.title}>
+            {title}
+          </Heading>
+        )}
+        <ScrollView
+          contentContainerStyle={[
+            styles.content,
+            {paddingBottom: insets.bottom + 20},
+          ]}>
+          {children}
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {justifyContent: 'flex-end'},
+  sheet: {
+    ...COLUMN_STYLE,
+    flexShrink: 1,
+    paddingTop: 24,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+  },
+  title: {paddingLeft: READER_MARGIN, paddingRight: 60, paddingBottom: 12},
+  closeButton: {
+    position: 'absolute',
+    top: 14,
+    right: 12,
+    zIndex: 1,
+    borderRadius: 22,
+  },
+  content: {paddingHorizontal: READER_MARGIN},
+});

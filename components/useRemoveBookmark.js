@@ -1,0 +1,21 @@
+import {bookmarkAdded, bookmarkRemoved} from '../data/store/actions';
+import {useDispatch, useShowMessage} from './messages';
+import {usePresentation} from './presentation';
+
+/** Returns `removeBookmark(bookmark)`, which offers Undo and resolves to whether it was removed. */
+export function useRemoveBookmark() {
+  const {translate} = usePresentation();
+  const dispatch = useDispatch();
+  const showMessage = useShowMessage();
+
+  return async function removeBookmark(bookmark) {
+    const isRemoved = await dispatch(bookmarkRemoved(bookmark.sectionId));
+    if (isRemoved) {
+      showMessage({
+        text: translate('bookmarks.removed'),
+        onUndo: () => dispatch(bookmarkAdded(bookmark)),
+      });
+    }
+    return isRemoved;
+  };
+}

@@ -1,0 +1,89 @@
+export const PHONE_VIEWPORT = {width: 390, height: 844};
+
+const DEFAULT_PARAMETERS = {frame: 'off', build: 'production'};
+
+/**
+ * Opens the preview in a new browser context and waits for the first screen.
+ * `parameters` become its query string. Page errors collect in `page.errors`.
+ */
+export async function openPreview(
+  browser,
+  origin,
+  {parameters = {}, viewport = PHONE_VIEWPORT, ...contextOptions} = {},
+) {
+  const context = await browser.newContext({
+    viewport,
+    locale: 'en-US',
+    ...contextOptions,
+  });
+  const page = await context.newPage();
+  page.errors = [];
+  page.on('pageerror', (error) => page.errors.push(error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error') {
+      page.errors.push(message.text());
+    }
+  });
+  const query = new URLSearchParams({...DEFAULT_PARAMETERS, ...parameters});
+  await page.goto(`${origin}/?${query}`, {timeout: 120_000});
+  await waitUntilLaunched(page);
+  return page;
+}
+
+export function waitUntilLaunched(page) {
+  return page.waitForFunction(
+    () => performance.getEntriesByName('homeShown').length > 0,
+    null,
+    {timeout: 120_000},
+  );
+}
+
+/** Returns the element with `testId` on the screen in front. */
+export function getElement(page, testId) {
+  return page.getByTestId(testId).last();
+}
+
+/** Clicks each of `testIds` in turn. */
+export async function pressElements(page, ...testIds) {
+  for (const testId of testIds) {
+    await getElement(page, testId).click();
+  }
+}
+
+/** Opens a section from Home through the Library, scrolling its virtualized list as needed. */
+export async function openSection(page, sectionId) {
+  await pressElements(page, 'home.library');
+  const row = getElement(page, `library.section.${sectionId}`);
+  while ((await row.count()) === 0) {
+    await getElement(page, 'library.list').evaluate((list) =>
+      list.scrollBy(0, 600),
+    );
+    await page.waitForTimeout(100);
+  }
+  await row.click();
+  await getElement(page, 'reader.block.title').waitFor();
+}
+
+/** Multiplies every text size except icons, as a phone's font size setting does. */
+export function applySystemFontScale(page, scale) {
+  return page.evaluate((factor) => {
+    const elements = [
+      ...document.querySelectorAll('[lang][dir], input, textarea'),
+    ].filter(
+      (element) =>
+        !element.dataset.isScaled && !element.closest('[aria-hidden=true]'),
+    );
+    const styles = elements.map((element) => {
+      const {fontSize, lineHeight} = getComputedStyle(element);
+      return {
+        fontSize: parseFloat(fontSize),
+        lineHeight: parseFloat(lineHeight),
+      };
+    });
+    elements.forEach((element, index) => {
+      element.dataset.isScaled = 'true';
+      element.style.fontSize = `${styles[index].fontSize * factor}px`;
+      element.style.lineHeight = `${styles[index].lineHeight * factor}px`;
+    });
+  }, scale);
+}

@@ -1,0 +1,97 @@
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+
+import Card from '../../components/Card';
+import Icon from '../../components/Icon';
+import {usePresentation} from '../../components/presentation';
+import Text from '../../components/text/Text';
+import UserText from '../../components/text/UserText';
+import {useAnnouncement} from '../../components/useAnnouncement';
+import {useTodayDate} from '../../data/store/useTodayDate';
+import {formatDate} from '../../logic/dates/formatDate';
+import {getRecordedDate} from '../../logic/dates/storedDates';
+
+const OUTCOMES = {
+  checking: {
+    titleKey: 'source.checking',
+    tint: 'primaryContainer',
+    color: 'onPrimaryContainer',
+  },
+  found: {
+    titleKey: 'source.found',
+    icon: 'verified',
+    tint: 'primaryContainer',
+    color: 'onPrimaryContainer',
+  },
+  retracted: {
+    titleKey: 'source.retracted',
+    detailKey: 'source.retractedDetail',
+    icon: 'report',
+    tint: 'errorContainer',
+    color: 'error',
+  },
+  failed: {
+    titleKey: 'source.failed',
+    detailKey: 'source.failedDetail',
+    icon: 'help-outline',
+    tint: 'accentContainer',
+    color: 'accent',
+  },
+  offline: {
+    titleKey: 'common.offline',
+    icon: 'cloud-off',
+    tint: 'accentContainer',
+    color: 'accent',
+  },
+};
+
+function WorkRecord({check}) {
+  const {lang, translate} = usePresentation();
+  const checkedDate = getRecordedDate(check.checkedAt);
+  const checkedText =
+    checkedDate === useTodayDate()
+      ? translate('source.checkedToday')
+      : translate('source.checkedOn', {date: formatDate(checkedDate, lang)});
+  return (
+    <View>
+      <UserText selectable style={styles.workTitle}>
+        {check.title ?? translate('source.untitled')}
+      </UserText>
+      <Text variant="caption" color="textSecondary">
+        {[check.year, 'Crossref', checkedText].filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+}
+
+export default function VerificationResult({status, check}) {
+  const {colors, translate} = usePresentation();
+  const outcome = OUTCOMES[check?.isRetracted ? 'retracted' : status];
+  const title = outcome && translate(outcome.titleKey);
+  useAnnouncement(title);
+  if (!outcome) {
+    return null;
+  }
+  return (
+    <Card tint={outcome.tint} testID="source.result" style={styles.card}>
+      <View style={styles.heading}>
+        {outcome.icon ? (
+          <Icon name={outcome.icon} size={22} color={outcome.color} />
+        ) : (
+          <ActivityIndicator aria-label={title} color={colors.primary} />
+        )}
+        <Text variant="label" color={outcome.color} style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      {outcome.detailKey && <Text>{translate(outcome.detailKey)}</Text>}
+      {status === 'found' && <WorkRecord check={check} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: 8},
+  heading: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  title: {flex: 1},
+  workTitle: {fontWeight: '600'},
+});

@@ -1,0 +1,120 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useMemo, useState} from 'react';
+import {ScrollView} from 'react-native';
+
+import IconButton from '../../components/buttons/IconButton';
+import TextButton from '../../components/buttons/TextButton';
+import {EmptyStateContent} from '../../components/EmptyState';
+import Page from '../../components/Page';
+import PageHeader from '../../components/PageHeader';
+import {usePresentation} from '../../components/presentation';
+import RecordsStatus from '../../components/RecordsStatus';
+import ResultCount from '../../components/ResultCount';
+import SearchableList from '../../components/SearchableList';
+import {useSearch} from '../../components/useSearch';
+import {useTodaySectionId} from '../../data/store/progressHooks';
+import {useNotes} from '../../data/store/storeHooks';
+import {useTodayDate} from '../../data/store/useTodayDate';
+import {combineNotes} from '../../logic/reflections/combineNotes';
+import {PAGE_CONTENT_STYLE} from '../../styles/layout';
+import JournalRow from './JournalRow';
+import ReadingCalendar from './ReadingCalendar';
+import {useJournalDocuments} from './useJournalDocuments';
+import {useShareJournal} from './useShareJournal';
+
+function JournalList({notes, todayDate}) {
+  const {translate} = usePresentation();
+  const [query, setQuery] = useState('');
+  const {results, matchers} = useSearch(useJournalDocuments(notes), query);
+  return (
+    <SearchableList
+      searchLabel={translate('journal.search')}
+      query={query}
+      onQueryChange={setQuery}
+      items={results}
+      getKey={({document: {note}}) => `${note.sectionId}:${note.id}`}
+      renderRow={({document, field}) => (
+        <JournalRow document={document} field={field} matchers={matchers} />
+      )}
+      header={
+        <>
+          {matchers === null && <ReadingCalendar todayDate={todayDate} />}
+          {results.length > 0 && (
+            <ResultCount testID="journal.count">
+              {translate('journal.reflectionCount', {count: results.length})}
+            </ResultCount>
+          )}
+        </>
+      }
+      emptyState={
+        <EmptyStateContent
+          icon="search-off"
+          message={translate('journal.noMatches')}>
+          <TextButton
+            label={translate('common.clear')}
+            onPress={() => setQuery('')}
+          />
+        </EmptyStateContent>
+      }
+      testID="journal"
+    />
+  );
+}
+
+export default function Journal({navigation}) {
+  const {translate} = usePresentation();
+  const todayDate = useTodayDate();
+  const todaySectionId = useTodaySectionId(todayDate);
+  const {reflections, drafts, status, retry} = useNotes({
+    isLive: useIsFocused(),
+  });
+  const notes = useMemo(
+    () => combineNotes(reflections, drafts),
+    [reflections, drafts],
+  );
+  const [isSharing, shareJournal] = useShareJournal(notes);
+  const hasNotes = status === 'ready' && notes.length > 0;
+
+  const header = (
+    <PageHeader title={translate('journal.title')}>
+      {hasNotes && (
+        <IconButton
+          icon="ios-share"
+          label={translate('journal.share')}
+          disabled={isSharing}
+          testID="journal.share"
+          onPress={shareJournal}
+        />
+      )}
+    </PageHeader>
+  );
+
+  return (
+    <Page testID="journal" header={header}>
+      {hasNotes ? (
+        <JournalList notes={notes} todayDate={todayDate} />
+      ) : (
+        <ScrollView contentContainerStyle={PAGE_CONTENT_STYLE}>
+          <RecordsStatus status={status} onRetry={retry} />
+          {status === 'ready' && (
+            <>
+              <ReadingCalendar todayDate={todayDate} />
+              <EmptyStateContent
+                icon="edit-note"
+                message={translate('journal.empty')}>
+                <TextButton
+                  label={translate('journal.openToday')}
+                  onPress={() =>
+                    navigation.navigate('SectionReader', {
+                      sectionId: todaySectionId,
+                    })
+                  }
+                />
+              </EmptyStateContent>
+            </>
+          )}
+        </ScrollView>
+      )}
+    </Page>
+  );
+}

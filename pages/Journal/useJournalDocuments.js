@@ -1,0 +1,49 @@
+import {useEffect, useMemo} from 'react';
+
+import {usePresentation} from '../../components/presentation';
+import {
+  getQuestionText,
+  getSectionText,
+} from '../../data/content/sectionAccessors';
+import {getFoldedText} from '../../logic/search/searchDocuments';
+
+const FOLD_BATCH_SIZE = 25;
+
+/** Returns one search document per note, and folds their text in the background. */
+export function useJournalDocuments(notes) {
+  const {lang} = usePresentation();
+  const documents = useMemo(
+    () =>
+      notes.map((note) => ({
+        note,
+        fields: [
+          {name: 'text', text: note.text, rank: 0},
+          {name: 'question', text: getQuestionText(note, lang), rank: 0},
+          {
+            name: 'title',
+            text: getSectionText(note.sectionId, lang).title,
+            rank: 0,
+          },
+        ],
+      })),
+    [notes, lang],
+  );
+
+  // Without this, the first keystroke would fold years of notes at once.
+  useEffect(() => {
+    let timeoutId;
+    function scheduleBatch(start) {
+      if (start < documents.length) {
+        timeoutId = setTimeout(() => {
+          const batch = documents.slice(start, start + FOLD_BATCH_SIZE);
+          batch.forEach(({fields}) => fields.forEach(getFoldedText));
+          scheduleBatch(start + FOLD_BATCH_SIZE);
+        });
+      }
+    }
+    scheduleBatch(0);
+    return () => clearTimeout(timeoutId);
+  }, [documents]);
+
+  return documents;
+}

@@ -1,0 +1,162 @@
+import {useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import PillButton from '../../components/buttons/PillButton';
+import TextButton from '../../components/buttons/TextButton';
+import Card from '../../components/Card';
+import {EmptyStateContent} from '../../components/EmptyState';
+import IconRow from '../../components/IconRow';
+import Page from '../../components/Page';
+import PageHeader from '../../components/PageHeader';
+import {usePresentation} from '../../components/presentation';
+import RecordsStatus from '../../components/RecordsStatus';
+import ResultCount from '../../components/ResultCount';
+import SearchableList from '../../components/SearchableList';
+import {useSearch} from '../../components/useSearch';
+import {getLibraryDocuments} from '../../data/content/searchCorpora';
+import {getSection} from '../../data/content/sectionAccessors';
+import {useSectionStates} from '../../data/store/progressHooks';
+import {useLazyRecords, useRecord} from '../../data/store/storeHooks';
+import {THEME_IDS} from '../../logic/content/structure';
+import {getBestAttempt} from '../../logic/quiz/scoring';
+import LibraryRow from './LibraryRow';
+
+function ThemeFilters({selectedThemeIds, onChange}) {
+  const {translate} = usePresentation();
+  return (
+    <View
+      role="group"
+      aria-label={translate('library.themeFilters')}
+      style={styles.filters}>
+      {THEME_IDS.map((themeId) => {
+        const isSelected = selectedThemeIds.includes(themeId);
+        const otherThemeIds = selectedThemeIds.filter((id) => id !== themeId);
+        return (
+          <PillButton
+            key={themeId}
+            role="checkbox"
+            aria-checked={isSelected}
+            kind={isSelected ? 'primary' : 'outlined'}
+            icon={isSelected ? 'check' : undefined}
+            label={translate(`themes.${themeId}`)}
+            testID={`library.theme.${themeId}`}
+            onPress={() =>
+              onChange(isSelected ? otherThemeIds : [...otherThemeIds, themeId])
+            }
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+export default function Library({navigation}) {
+  const {lang, translate} = usePresentation();
+  const [query, setQuery] = useState('');
+  const [themeIds, setThemeIds] = useState([]);
+  const sectionStates = useSectionStates();
+  const bookmarks = useRecord('bookmarks');
+  const attempts = useLazyRecords('quizAttempts');
+  const bestAttempts = useMemo(
+    () => attempts.values.map(getBestAttempt),
+    [attempts.values],
+  );
+
+  const {results, matchers} = useSearch(getLibraryDocuments(lang), query);
+  const rows = results.filter(({document}) =>
+    themeIds.every((id) => getSection(document.sectionId).themes.includes(id)),
+  );
+  const isFiltered = matchers !== null || themeIds.length > 0;
+
+  function clearFilters() {
+    setQuery('');
+    setThemeIds([]);
+  }
+
+  const header = (
+    <>
+      <ThemeFilters selectedThemeIds={themeIds} onChange={setThemeIds} />
+      {attempts.status === 'failed' && (
+        <RecordsStatus status="failed" onRetry={attempts.retry} />
+      )}
+      {isFiltered && rows.length > 0 && (
+        <ResultCount testID="library.count">
+          {translate('common.sectionCount', {count: rows.length})}
+        </ResultCount>
+      )}
+      {!isFiltered && (
+        <Card tint="primaryContainer" style={styles.fullTextCard}>
+          <IconRow
+            icon="auto-stories"
+            label={translate('fullText.title')}
+            hint={translate('fullText.description')}
+            testID="library.fullText"
+            onPress={() => navigation.navigate('FullText')}
+          />
+        </Card>
+      )}
+    </>
+  );
+
+  const emptyState = (
+    <EmptyStateContent
+      icon="search-off"
+      message={translate('library.noMatches')}>
+      {matchers !== null && (
+        <TextButton
+          kind="primary"
+          label={translate('library.searchScripture')}
+          testID="library.searchScripture"
+          onPress={() => navigation.navigate('FullText', {query})}
+        />
+      )}
+      <TextButton
+        label={translate('common.clear')}
+        testID="library.clear"
+        onPress={clearFilters}
+      />
+    </EmptyStateContent>
+  );
+
+  function renderRow({document: {sectionId}, field}) {
+    const isInSection = (record) => record?.sectionId === sectionId;
+    return (
+      <LibraryRow
+        sectionId={sectionId}
+        state={sectionStates.get(sectionId)}
+        isBookmarked={bookmarks.some(isInSection)}
+        bestAttempt={bestAttempts.find(isInSection)}
+        field={field}
+        matchers={matchers}
+      />
+    );
+  }
+
+  return (
+    <Page
+      testID="library"
+      header={<PageHeader title={translate('library.title')} />}>
+      <SearchableList
+        searchLabel={translate('library.search')}
+        query={query}
+        onQueryChange={setQuery}
+        items={rows}
+        getKey={({document}) => String(document.sectionId)}
+        renderRow={renderRow}
+        header={header}
+        emptyState={emptyState}
+        testID="library"
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    marginBottom: 8,
+  },
+  fullTextCard: {paddingVertical: 0, marginBottom: 12},
+});

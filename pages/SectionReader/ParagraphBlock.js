@@ -1,0 +1,60 @@
+import {StyleSheet, View} from 'react-native';
+
+import {usePresentation} from '../../components/presentation';
+import LinkedText from '../../components/text/LinkedText';
+import ScriptureParagraph from '../../components/text/ScriptureParagraph';
+import {getSectionText} from '../../data/content/sectionAccessors';
+import {usePlaybackState} from '../../data/store/playbackContext';
+import {RADII, READER_MARGIN} from '../../styles/layout';
+import {getSpokenBlockKey} from './useReadAlong';
+import {useParagraphSeek} from './useSectionPlayback';
+
+export default function ParagraphBlock({
+  block: {key, part, index},
+  sectionId,
+  isTarget,
+  onTermPress,
+}) {
+  const {colors, lang} = usePresentation();
+  const isSpoken = usePlaybackState(
+    (state) => getSpokenBlockKey(state, sectionId) === key,
+  );
+  const seekToParagraph = useParagraphSeek(sectionId, part, index);
+  const sectionText = getSectionText(sectionId, lang);
+
+  return (
+    <View
+      testID={isSpoken ? 'reader.spokenParagraph' : undefined}
+      style={[
+        styles.paragraph,
+        isTarget && {backgroundColor: colors.accentContainer},
+        isSpoken && {backgroundColor: colors.primaryContainer},
+      ]}>
+      {part === 'scripture' ? (
+        <ScriptureParagraph
+          sectionId={sectionId}
+          index={index}
+          onTermPress={onTermPress}
+          onPress={seekToParagraph}
+        />
+      ) : (
+        <LinkedText
+          record={sectionText}
+          field={part}
+          paragraph={sectionText[part][index]}
+          onTermPress={onTermPress}
+          onPress={seekToParagraph}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  paragraph: {
+    marginHorizontal: READER_MARGIN / 2,
+    paddingHorizontal: READER_MARGIN / 2,
+    paddingVertical: 8,
+    borderRadius: RADII.control,
+  },
+});

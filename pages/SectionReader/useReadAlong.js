@@ -1,0 +1,39 @@
+import {useEffect} from 'react';
+
+import {useIsMotionReduced} from '../../components/presentation';
+import {usePlaybackController} from '../../data/store/playbackContext';
+import {getSpokenParagraphIndex} from '../../logic/playback/playbackReducer';
+import {getParagraphKey} from './createBlocks';
+import {getActiveTrack} from './useSectionPlayback';
+
+/** Returns the key of the block being spoken in `sectionId`, or null. */
+export function getSpokenBlockKey(state, sectionId) {
+  const track = getActiveTrack(state, sectionId);
+  return track && getParagraphKey(track.part, getSpokenParagraphIndex(state));
+}
+
+/**
+ * Keeps the spoken paragraph in view. It stops following when the reader scrolls,
+ * and follows again on play or once a newly spoken paragraph is on screen.
+ */
+export function useReadAlong({sectionId, blocks, position}) {
+  const controller = usePlaybackController();
+  const isMotionReduced = useIsMotionReduced();
+
+  useEffect(() => {
+    let previousKey = null;
+    return controller.subscribe(() => {
+      const state = controller.getState();
+      const key = getSpokenBlockKey(state, sectionId);
+      const isStarting = state.status === 'loading';
+      if (key !== null && (key !== previousKey || isStarting)) {
+        const index = blocks.findIndex((block) => block.key === key);
+        position.followBlock(index, {
+          isForced: isStarting,
+          isAnimated: !isMotionReduced,
+        });
+      }
+      previousKey = key;
+    });
+  }, [controller, sectionId, blocks, position, isMotionReduced]);
+}

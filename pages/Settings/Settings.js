@@ -1,0 +1,24 @@
+import {ScrollView} from 'react-native';
+
+import Page from '../../components/Page';
+import PageHeader from '../../components/PageHeader';
+import {usePresentation} from '../../components/presentation';
+import {PAGE_CONTENT_STYLE} from '../../styles/layout';
+import DataSettings from './DataSettings';
+import ReadingSettings from './ReadingSettings';
+import StudySettings from './StudySettings';
+
+export default function Settings() {
+  const {translate} = usePresentation();
+  return (
+    <Page
+      testID="settings"
+      header={<PageHeader title={translate('settings.title')} />}>
+      <ScrollView contentContainerStyle={PAGE_CONTENT_STYLE}>
+        <ReadingSettings />
+        <StudySettings />
+        <DataSettings />
+      </ScrollView>
+    </Page>
+  );
+}
