@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import * as prettier from 'prettier';
+import prettier from 'prettier';
 
 import {readJson} from './files.mjs';
 import {ASSET_MODULE_PATH, INPUT_HASHES_PATH, MANIFEST_PATH} from './paths.mjs';

@@ -8,7 +8,7 @@ import {
   measureLoudnessLufs,
 } from './ffmpeg.mjs';
 import {transcribeFile} from './measurement/recognizer.mjs';
-import {countWordErrors} from './measurement/wordErrors.mjs';
+import {countWordErrors, normalizeSpelling} from './measurement/wordErrors.mjs';
 import {mapConcurrently, runMain} from './processes.mjs';
 import {assertPackagesInstalled} from './systemPackages.mjs';
 import {readTracks} from './tracks.mjs';
@@ -86,7 +86,10 @@ async function reportSignalFigures(lang, tracks) {
 async function reportWordErrorRate(tracks) {
   const results = await mapConcurrently(tracks, async (track) => {
     const recognizedWords = splitWords(await transcribeFile(track.file));
-    const result = countWordErrors(listWords(track), recognizedWords);
+    const result = countWordErrors(
+      normalizeSpelling(listWords(track)),
+      normalizeSpelling(recognizedWords),
+    );
     console.log(
       `${track.file}: ${result.errorCount} errors in ${result.wordCount} words`,
     );

@@ -15,7 +15,13 @@ import {assertPackagesInstalled} from './systemPackages.mjs';
 
 const VOICES = {
   en: {
-    packageNames: ['festival', 'festvox-us-slt-hts', 'festlex-cmu', 'ffmpeg'],
+    packageNames: [
+      'festival',
+      'festvox-us-slt-hts',
+      'festlex-cmu',
+      'sox',
+      'ffmpeg',
+    ],
     prepare: prepareEnglishVoice,
     synthesize: synthesizeEnglish,
   },

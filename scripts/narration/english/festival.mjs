@@ -7,14 +7,10 @@ import {runCommand} from '../processes.mjs';
 import {
   SAMPLE_RATE,
   concatenateSamples,
-  convertToSampleCount,
   createSilence,
   readWav,
 } from '../samples.mjs';
 import {splitWords} from './text.mjs';
-
-const SILENCE_AMPLITUDE = 0.004;
-const TRIM_MARGIN_SEC = 0.03;
 
 async function runFestival(expressions, directory) {
   const scriptPath = path.join(directory, 'script.scm');
@@ -48,13 +44,23 @@ export async function prepareEnglishVoice(plans) {
   }
 }
 
-function trimSilence(samples) {
-  const isAudible = (sample) => Math.abs(sample) > SILENCE_AMPLITUDE;
-  const margin = convertToSampleCount(TRIM_MARGIN_SEC);
-  return samples.subarray(
-    Math.max(0, samples.findIndex(isAudible) - margin),
-    samples.findLastIndex(isAudible) + margin,
-  );
+async function readResampled(wavPath, playbackSpeed) {
+  const outputPath = `${wavPath}.resampled.wav`;
+  await runCommand('sox', [
+    ...['--no-dither', wavPath, outputPath],
+    ...['speed', playbackSpeed],
+    ...['rate', SAMPLE_RATE],
+  ]);
+  return readWav(outputPath);
+}
+
+async function joinSentences(sentences, {playbackSpeed, sentencePauseSec}) {
+  const chunks = [];
+  for (const {wavPath} of sentences) {
+    chunks.push(createSilence(sentencePauseSec));
+    chunks.push(await readResampled(wavPath, playbackSpeed));
+  }
+  return concatenateSamples(chunks.slice(1));
 }
 
 /** Resolves to the samples of each paragraph. Temporary files go in `directory`. */
@@ -75,21 +81,17 @@ export async function synthesizeEnglish(analysis, settings, directory) {
       ),
       ...paragraphs
         .flat()
-        .flatMap(({text, wavPath}) => [
-          `(set! utterance (SynthText "${text}"))`,
-          `(utt.wave.resample utterance ${SAMPLE_RATE})`,
-          `(utt.save.wave utterance "${wavPath}" 'riff)`,
-        ]),
+        .map(
+          ({text, wavPath}) =>
+            `(utt.save.wave (SynthText "${text}") "${wavPath}" 'riff)`,
+        ),
     ],
     directory,
   );
 
-  const pause = createSilence(settings.sentencePauseSec);
-  return paragraphs.map((sentences) =>
-    concatenateSamples(
-      sentences
-        .flatMap(({wavPath}) => [pause, trimSilence(readWav(wavPath))])
-        .slice(1),
-    ),
-  );
+  const paragraphSamples = [];
+  for (const sentences of paragraphs) {
+    paragraphSamples.push(await joinSentences(sentences, settings));
+  }
+  return paragraphSamples;
 }

@@ -13,7 +13,7 @@ const LEXICON = new Map(
   }),
 );
 
-// Maps a phrase to a spelling that Festival pronounces correctly, for homographs that it misreads.
+// Maps a phrase with a homograph to an unambiguous spelling. Entries apply in file order.
 const RESPELLINGS = readJson(`${SCRIPT_DIRECTORY}/english/respellings.json`);
 
 const sentenceSegmenter = new Intl.Segmenter('en', {granularity: 'sentence'});

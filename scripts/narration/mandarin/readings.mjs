@@ -1,8 +1,9 @@
 // A reading is a pinyin syllable with a tone digit, such as "lv4". Tone 5 is the neutral tone.
 // Readings are lexical: sandhi.mjs applies the tone changes of connected speech.
+import {Buffer} from 'node:buffer';
+
 import {Jieba} from '@node-rs/jieba';
 import {dict} from '@node-rs/jieba/dict.js';
-import {Buffer} from 'node:buffer';
 import {pinyin} from 'pinyin-pro';
 
 import {readJson} from '../files.mjs';

@@ -1,5 +1,24 @@
 import {SANSKRIT_LEXICON} from '../english/text.mjs';
 
+// The text has British spelling, and the recognizer has American spelling.
+const SPELLING_VARIANTS = [
+  [/^(hon|neighb|col|fav)our/, '$1or'],
+  [/^(real|recogn|memor)is(?=e|ing)/, '$1iz'],
+  [/^practis/, 'practic'],
+  [/^lifespan/, 'life span'],
+];
+
+/** Gives one spelling to the variants of a word, so that a variant is not an error. */
+export function normalizeSpelling(words) {
+  return words.flatMap((word) =>
+    SPELLING_VARIANTS.reduce(
+      (spelling, [pattern, replacement]) =>
+        spelling.replace(pattern, replacement),
+      word,
+    ).split(' '),
+  );
+}
+
 function countSanskritSyllables(word) {
   return Object.hasOwn(SANSKRIT_LEXICON, word)
     ? SANSKRIT_LEXICON[word].match(/\d/g).length
