@@ -6,7 +6,11 @@ import {
 import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo} from 'react';
 
-import {useIsMotionReduced, usePresentation} from './components/presentation';
+import {
+  ScreenPresentation,
+  useIsMotionReduced,
+  usePresentation,
+} from './components/presentation';
 import About from './pages/About';
 import Bookmarks from './pages/Bookmarks/Bookmarks';
 import Browser from './pages/Browser';
@@ -43,6 +47,10 @@ const PAGES = {
   Licenses,
 };
 
+function wrapScreen({children}) {
+  return <ScreenPresentation>{children}</ScreenPresentation>;
+}
+
 export default function AppNavigator() {
   const {colors, isDark} = usePresentation();
   const isMotionReduced = useIsMotionReduced();
@@ -63,7 +71,7 @@ export default function AppNavigator() {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={wrapScreen}>
         {Object.entries(PAGES).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import {RADII} from '../styles/layout';
 import {usePresentation} from './presentation';
+import {RADII} from '../styles/layout';
 
 /** Returns the style of a raised surface, for cards that are also buttons. */
 export function getCardStyle(colors) {

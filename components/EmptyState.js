@@ -1,8 +1,8 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {COLUMN_STYLE} from '../styles/layout';
 import Icon from './Icon';
 import {usePresentation} from './presentation';
+import {COLUMN_STYLE} from '../styles/layout';
 import Heading from './text/Heading';
 import Text from './text/Text';
 import {useAnnouncement} from './useAnnouncement';

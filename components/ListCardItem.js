@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {RADII} from '../styles/layout';
 import Divider from './Divider';
 import {usePresentation} from './presentation';
+import {RADII} from '../styles/layout';
 
 /** Draws item `index` of `count` list items, so that the items form one card together. */
 export default function ListCardItem({index, count, children}) {

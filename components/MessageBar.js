@@ -1,4 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {RADII} from '../styles/layout';
@@ -14,6 +15,14 @@ export default function MessageBar() {
   const message = useCurrentMessage();
   const showMessage = useShowMessage();
   const isFocused = useIsFocused();
+  // An Undo offer belongs to the page on which the action happened.
+  useFocusEffect(
+    useCallback(
+      () => () => showMessage((current) => (current?.onUndo ? null : current)),
+      [showMessage],
+    ),
+  );
+
   if (message === null || !isFocused) {
     return null;
   }

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 
-import {formatDate} from '../logic/dates/formatDate';
-import {getRecordedDate} from '../logic/dates/storedDates';
 import {usePresentation} from './presentation';
 import Tag from './Tag';
 import Text from './text/Text';
+import {formatDate} from '../logic/dates/formatDate';
+import {getRecordedDate} from '../logic/dates/storedDates';
 
 /** The date of a note after an optional `prefix`, and a tag if the note has unsaved text. */
 export default function NoteDate({note, prefix}) {

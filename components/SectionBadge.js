@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
+import {usePresentation} from './presentation';
 import {DEFAULT_LANGUAGE} from '../logic/localization/languages';
 import {COMPACT_FONT_SCALE} from '../styles/layout';
-import {usePresentation} from './presentation';
 import Text from './text/Text';
 
 /** A section number in a circle. */

@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 
-import {getSectionText} from '../data/content/sectionAccessors';
 import Touchable from './buttons/Touchable';
 import {usePresentation} from './presentation';
 import SectionBadge from './SectionBadge';
 import ContentText from './text/ContentText';
 import ThemeTags from './ThemeTags';
+import {getSectionText} from '../data/content/sectionAccessors';
 
 /**
  * A section in a list: number, title, `children`, themes, and `marks` at the side.

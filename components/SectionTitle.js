@@ -1,20 +1,20 @@
 import {StyleSheet, View} from 'react-native';
 
+import {usePresentation} from './presentation';
+import ContentText from './text/ContentText';
+import Text from './text/Text';
+import {useScriptureDisplay} from './useScriptureDisplay';
 import {
   getSection,
   getSectionPinyin,
   getSectionText,
 } from '../data/content/sectionAccessors';
-import {useScriptureDisplay} from '../data/store/useScriptureDisplay';
 import {formatChineseOrdinal} from '../logic/content/formatChineseOrdinal';
 import {
   DEFAULT_LANGUAGE,
   isChinese,
   ORIGINAL_LANGUAGE,
 } from '../logic/localization/languages';
-import {usePresentation} from './presentation';
-import ContentText from './text/ContentText';
-import Text from './text/Text';
 
 /** A section's centered title under its traditional heading. */
 export default function SectionTitle({

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {RADII} from '../styles/layout';
 import Icon from './Icon';
 import {usePresentation} from './presentation';
+import {RADII} from '../styles/layout';
 import Text from './text/Text';
 
 const TONES = {

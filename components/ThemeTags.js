@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {getSection} from '../data/content/sectionAccessors';
 import {usePresentation} from './presentation';
 import Tag from './Tag';
+import {getSection} from '../data/content/sectionAccessors';
 
 export default function ThemeTags({sectionId, style}) {
   const {translate} = usePresentation();

@@ -6,9 +6,9 @@ import {
   useState,
 } from 'react';
 
-import {useStore} from '../data/store/storeHooks';
 import {usePresentation} from './presentation';
 import {useAnnouncement} from './useAnnouncement';
+import {useStore} from '../data/store/storeHooks';
 
 const BRIEF_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;

@@ -1,4 +1,12 @@
-import {createContext, useContext, useEffect, useMemo, useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {
+  createContext,
+  useDeferredValue,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import {AccessibilityInfo, useColorScheme} from 'react-native';
 
 import {useSetting} from '../data/store/storeHooks';
@@ -46,6 +54,19 @@ export function PresentationProvider({children}) {
       <ReducedMotionContext value={isMotionReduced}>
         {children}
       </ReducedMotionContext>
+    </PresentationContext>
+  );
+}
+
+/** Lets a covered screen take a new language, size or theme after the focused screen has painted. */
+export function ScreenPresentation({children}) {
+  const presentation = usePresentation();
+  const deferredPresentation = useDeferredValue(presentation);
+  const isFocused = useIsFocused();
+  return (
+    <PresentationContext
+      value={isFocused ? presentation : deferredPresentation}>
+      {children}
     </PresentationContext>
   );
 }

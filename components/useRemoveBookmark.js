@@ -1,6 +1,6 @@
-import {bookmarkAdded, bookmarkRemoved} from '../data/store/actions';
 import {useDispatch, useShowMessage} from './messages';
 import {usePresentation} from './presentation';
+import {bookmarkAdded, bookmarkRemoved} from '../data/store/actions';
 
 /** Returns `removeBookmark(bookmark)`, which offers Undo and resolves to whether it was removed. */
 export function useRemoveBookmark() {

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 
+import {usePresentation} from './presentation';
 import {compileQuery} from '../logic/search/compileQuery';
 import {searchDocuments} from '../logic/search/searchDocuments';
-import {usePresentation} from './presentation';
 
 /** Returns `{results, matchers}` for `query`. `matchers` is null while the query filters nothing. */
 export function useSearch(documents, query) {

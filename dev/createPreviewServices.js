@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import {getSection, getSource} from '../data/content/sectionAccessors';
 import {createSampleRecords} from './sampleStates';
 import {createBrowserAudioPlayer} from './standIns/createBrowserAudioPlayer';
 import {createBrowserFileTransfer} from './standIns/createBrowserFileTransfer';
@@ -9,6 +8,7 @@ import {createKeepAwake} from './standIns/createKeepAwake';
 import {createMemoryStorage} from './standIns/createMemoryStorage';
 import {createNetwork} from './standIns/createNetwork';
 import {createSourcePanel} from './standIns/createSourcePanel';
+import {getSection, getSource} from '../data/content/sectionAccessors';
 
 function createStorage({sample, lang, size, appearance, storage}, currentTime) {
   if (!sample && !lang && !size && !appearance && !storage) {

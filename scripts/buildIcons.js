@@ -1,8 +1,8 @@
 // Draws the source images of the app icon and splash screen from the brand mark.
+import {resolveProjectPath} from './projectFiles';
 import mark from '../assets/images/mark.json';
 import {launchChromium} from '../e2e/support/launchChromium';
 import {MARK_COLORS} from '../styles/colors';
-import {resolveProjectPath} from './projectFiles';
 
 const IMAGE_SIZE = 1024;
 

@@ -2,8 +2,8 @@ import {StyleSheet} from 'react-native';
 
 import {MIN_TOUCH_SIZE} from '../../styles/layout';
 import Icon from '../Icon';
-import Text from '../text/Text';
 import Touchable from './Touchable';
+import Text from '../text/Text';
 
 /** A button with no background, for a minor action. */
 export default function LinkButton({

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 
-import {useScriptureDisplay} from '../../data/store/useScriptureDisplay';
+import PillButton from './PillButton';
 import {isChinese, ORIGINAL_LANGUAGE} from '../../logic/localization/languages';
 import {COMPACT_FONT_SCALE} from '../../styles/layout';
 import ParallelTextSheet from '../popups/ParallelTextSheet';
 import {usePresentation} from '../presentation';
-import PillButton from './PillButton';
+import {useScriptureDisplay} from '../useScriptureDisplay';
 
 /** "Original text", in Chinese. */
 const ORIGINAL_TEXT_LABEL = '原文';

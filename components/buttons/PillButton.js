@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE} from '../../styles/layout';
 import Icon from '../Icon';
 import {usePresentation} from '../presentation';
-import Text from '../text/Text';
 import Touchable from './Touchable';
+import Text from '../text/Text';
 
 const KINDS = {
   primary: {background: 'primary', border: 'primary', foreground: 'onPrimary'},

@@ -4,8 +4,8 @@ import {getSectionText} from '../../data/content/sectionAccessors';
 import Icon from '../Icon';
 import {usePresentation} from '../presentation';
 import SectionBadge from '../SectionBadge';
-import ContentText from '../text/ContentText';
 import Touchable from './Touchable';
+import ContentText from '../text/ContentText';
 
 /** A compact row with a section's number and title. */
 export default function SectionLink({sectionId, isCurrent = false, ...props}) {

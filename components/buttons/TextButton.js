@@ -3,8 +3,8 @@ import {StyleSheet} from 'react-native';
 import {RADII} from '../../styles/layout';
 import Icon from '../Icon';
 import {usePresentation} from '../presentation';
-import Text from '../text/Text';
 import Touchable from './Touchable';
+import Text from '../text/Text';
 
 const KINDS = {
   primary: {background: 'primary', foreground: 'onPrimary'},

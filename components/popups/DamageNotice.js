@@ -1,8 +1,8 @@
-import {useStore, useStoreState} from '../../data/store/storeHooks';
 import {getRecordType} from '../../data/storage/recordKeys';
+import {useStore, useStoreState} from '../../data/store/storeHooks';
 import {usePresentation} from '../presentation';
-import Text from '../text/Text';
 import Popup from './Popup';
+import Text from '../text/Text';
 
 const RECORD_LABEL_KEYS = {
   settings: 'settings.title',

@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
 import {settingsChanged} from '../../data/store/actions';
-import {useScriptureDisplay} from '../../data/store/useScriptureDisplay';
 import {
   isChinese,
   LANGUAGE_CODES,
@@ -9,12 +8,13 @@ import {
   ORIGINAL_LANGUAGE,
 } from '../../logic/localization/languages';
 import Divider from '../Divider';
+import Sheet from './Sheet';
 import RadioRow from '../inputs/RadioRow';
 import SwitchRow from '../inputs/SwitchRow';
 import {useDispatch} from '../messages';
 import {usePresentation} from '../presentation';
 import Heading from '../text/Heading';
-import Sheet from './Sheet';
+import {useScriptureDisplay} from '../useScriptureDisplay';
 
 /** Chooses the language paired with the scripture, and pinyin. */
 export default function ParallelTextSheet({onClose}) {

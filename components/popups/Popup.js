@@ -5,9 +5,9 @@ import {RADII} from '../../styles/layout';
 import ButtonRow, {ROW_BUTTON_STYLE} from '../buttons/ButtonRow';
 import TextButton from '../buttons/TextButton';
 import {usePresentation} from '../presentation';
+import Overlay from './Overlay';
 import Heading from '../text/Heading';
 import Text from '../text/Text';
-import Overlay from './Overlay';
 
 /** A centered dialog: a confirmation when `onConfirm` is given, and a notice otherwise. */
 export default function Popup({

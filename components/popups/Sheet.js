@@ -4,8 +4,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {COLUMN_STYLE, READER_MARGIN} from '../../styles/layout';
 import IconButton from '../buttons/IconButton';
 import {usePresentation} from '../presentation';
-import Heading from '../text/Heading';
 import Overlay from './Overlay';
+import Heading from '../text/Heading';
 
 /** A bottom sheet. With `hasOwnHeading`, `title` labels it and the content draws the heading. */
 export default function Sheet({

@@ -10,10 +10,10 @@ import {RADII} from '../../styles/layout';
 import SectionLink from '../buttons/SectionLink';
 import Divider from '../Divider';
 import {usePresentation} from '../presentation';
+import Sheet from './Sheet';
 import ContentText from '../text/ContentText';
 import Heading from '../text/Heading';
 import Text from '../text/Text';
-import Sheet from './Sheet';
 
 const MAX_INLINE_ORIGINAL_LENGTH = 2;
 

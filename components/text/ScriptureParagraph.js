@@ -1,24 +1,24 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {
   getSectionPinyin,
   getSectionText,
 } from '../../data/content/sectionAccessors';
-import {useScriptureDisplay} from '../../data/store/useScriptureDisplay';
 import {isChinese} from '../../logic/localization/languages';
 import {usePresentation} from '../presentation';
 import LinkedText from './LinkedText';
 import PinyinText from './PinyinText';
 
-/** A scripture paragraph with the parallel text and pinyin that the reader has chosen. */
-export default function ScriptureParagraph({
+/** A scripture paragraph with the parallel text and pinyin of `display`, from useScriptureDisplay. */
+function ScriptureParagraph({
   sectionId,
   index,
+  display: {parallelLang, pinyinLang},
   onTermPress,
   onPress,
 }) {
   const {lang} = usePresentation();
-  const {parallelLang, pinyinLang} = useScriptureDisplay();
   // The Chinese original stands above its translation.
   const languages =
     isChinese(parallelLang) && !isChinese(lang)
@@ -55,6 +55,8 @@ export default function ScriptureParagraph({
     </View>
   );
 }
+
+export default memo(ScriptureParagraph);
 
 const styles = StyleSheet.create({
   paragraphs: {gap: 4},

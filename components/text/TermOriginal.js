@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 
+import Text from './Text';
 import {ORIGINAL_LANGUAGE} from '../../logic/localization/languages';
 import {foldText} from '../../logic/search/foldText';
-import Text from './Text';
 
 /** A term's Chinese original beside its name. Omitted where the name is the same characters. */
 export default function TermOriginal({term}) {

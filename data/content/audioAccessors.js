@@ -1,6 +1,6 @@
+import {AUDIO_ASSETS} from './audioAssets';
 import {PARTS} from '../../logic/content/structure';
 import {memoize} from '../../logic/memoize';
-import {AUDIO_ASSETS} from './audioAssets';
 
 /** Returns the audio records of a section in part order; empty when `lang` has no audio. */
 export const getSectionAudio = memoize((sectionId, lang) => {

@@ -1,5 +1,5 @@
-import {DEFAULT_LANGUAGE} from '../../logic/localization/languages';
 import {loadLanguageContent} from './loadLanguageContent';
+import {DEFAULT_LANGUAGE} from '../../logic/localization/languages';
 
 function isMissing(value) {
   if (typeof value === 'object' && value !== null) {

@@ -1,8 +1,8 @@
+import {getSection, getSectionText} from './sectionAccessors';
+import {getSortedTerms, getTerm} from './termAccessors';
 import {SECTION_IDS} from '../../logic/content/structure';
 import {stripTermLinks} from '../../logic/content/termLinks';
 import {memoize} from '../../logic/memoize';
-import {getSection, getSectionText} from './sectionAccessors';
-import {getSortedTerms, getTerm} from './termAccessors';
 
 // These functions build documents for logic/search/searchDocuments.js.
 

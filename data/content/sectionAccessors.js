@@ -1,9 +1,9 @@
+import {fillFromEnglish} from './fillFromEnglish';
+import sections from './sections.json';
 import {splitPinyinByParagraph} from '../../logic/content/pinyin';
 import {PARTS} from '../../logic/content/structure';
 import {ORIGINAL_LANGUAGE} from '../../logic/localization/languages';
 import {memoize} from '../../logic/memoize';
-import {fillFromEnglish} from './fillFromEnglish';
-import sections from './sections.json';
 
 const TEXT_FIELDS = [
   'title',

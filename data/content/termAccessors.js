@@ -1,7 +1,7 @@
-import {memoize} from '../../logic/memoize';
 import {fillFromEnglish} from './fillFromEnglish';
 import sections from './sections.json';
 import terms from './terms.json';
+import {memoize} from '../../logic/memoize';
 
 const termsById = new Map(terms.map((term) => [term.id, term]));
 

@@ -1,9 +1,9 @@
+import {reduceRecords} from './reduceRecords';
 import {createObservable} from '../../logic/async/createObservable';
 import {createTaskQueue} from '../../logic/async/createTaskQueue';
 import {createDefaultRecords} from '../storage/createDefaultRecords';
 import {createRecordStorage} from '../storage/createRecordStorage';
 import {LAUNCH_KEYS, SCHEMA_VERSION} from '../storage/recordKeys';
-import {reduceRecords} from './reduceRecords';
 
 function diffRecords(previous, next) {
   return {

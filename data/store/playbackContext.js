@@ -1,9 +1,9 @@
 import {createContext, useContext, useEffect, useState} from 'react';
 import {useSyncExternalStoreWithSelector} from 'use-sync-external-store/with-selector';
 
-import {createPlaybackController} from '../../logic/playback/createPlaybackController';
 import {useServices} from './servicesContext';
 import {useSetting} from './storeHooks';
+import {createPlaybackController} from '../../logic/playback/createPlaybackController';
 
 const PlaybackContext = createContext(null);
 

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 
+import {useOpenedSectionIds, useRecord, useSetting} from './storeHooks';
 import {getTodaySectionId} from '../../logic/progress/getTodaySectionId';
 import {getSectionStates} from '../../logic/progress/readLog';
-import {useOpenedSectionIds, useRecord, useSetting} from './storeHooks';
 
 /** Maps each section id to 'unread', 'started' or 'read'. */
 export function useSectionStates() {

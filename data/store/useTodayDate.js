@@ -1,11 +1,11 @@
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 
+import {useServices} from './servicesContext';
 import {
   getMillisecondsUntilMidnight,
   toLocalDate,
 } from '../../logic/dates/storedDates';
-import {useServices} from './servicesContext';
 
 /** Returns today's date, refreshed at local midnight and on returning to the foreground. */
 export function useTodayDate() {

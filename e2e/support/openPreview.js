@@ -4,7 +4,7 @@ const DEFAULT_PARAMETERS = {frame: 'off', build: 'production'};
 
 /**
  * Opens the preview in a new browser context and waits for the first screen.
- * `parameters` become its query string. Page errors collect in `page.errors`.
+ * `parameters` become its query string. `page.errors` and `page.requestedUrls` record what happens.
  */
 export async function openPreview(
   browser,
@@ -18,6 +18,8 @@ export async function openPreview(
   });
   const page = await context.newPage();
   page.errors = [];
+  page.requestedUrls = [];
+  page.on('request', (request) => page.requestedUrls.push(request.url()));
   page.on('pageerror', (error) => page.errors.push(error.message));
   page.on('console', (message) => {
     if (message.type() === 'error') {
@@ -50,17 +52,23 @@ export async function pressElements(page, ...testIds) {
   }
 }
 
-/** Opens a section from Home through the Library, scrolling its virtualized list as needed. */
-export async function openSection(page, sectionId) {
-  await pressElements(page, 'home.library');
-  const row = getElement(page, `library.section.${sectionId}`);
-  while ((await row.count()) === 0) {
+/** Scrolls the virtualized Library list until the row of `sectionId` is rendered. */
+export async function revealLibraryRow(page, sectionId) {
+  while (
+    (await getElement(page, `library.section.${sectionId}`).count()) === 0
+  ) {
     await getElement(page, 'library.list').evaluate((list) =>
       list.scrollBy(0, 600),
     );
     await page.waitForTimeout(100);
   }
-  await row.click();
+}
+
+/** Opens a section from Home, through the Library. */
+export async function openSection(page, sectionId) {
+  await pressElements(page, 'home.library');
+  await revealLibraryRow(page, sectionId);
+  await pressElements(page, `library.section.${sectionId}`);
   await getElement(page, 'reader.block.title').waitFor();
 }
 

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import {getTerm} from '../../data/content/termAccessors';
 import {getElement, openSection, pressElements} from './openPreview';
 
 const BACKUP_FIXTURE_PATH = path.join(
@@ -23,9 +24,9 @@ const importFile = (file) => async (page) => {
   await pressElements(page, 'home.settings', 'settings.importBackup');
   await (await chooser).setFiles(file);
 };
-const searchFirstWord = (testId, sourceTestId) => async (page) => {
-  const text = await getElement(page, sourceTestId).innerText();
-  await getElement(page, testId).fill(text.match(/\p{L}[\p{L}\p{M}]{1,3}/u)[0]);
+const searchTermName = (testId, termId) => (page) => {
+  const lang = new URL(page.url()).searchParams.get('lang') ?? 'en';
+  return getElement(page, testId).fill(getTerm(termId, lang).name);
 };
 
 const TO_SOURCE = [open(1), 'reader.source.hanley-2015'];
@@ -50,10 +51,7 @@ export const SCENES = {
   'home-completed': {parameters: {sample: 'complete'}},
   library: {steps: ['home.library']},
   'library-search': {
-    steps: [
-      'home.library',
-      searchFirstWord('library.search', 'library.theme.generosity'),
-    ],
+    steps: ['home.library', searchTermName('library.search', 'merit')],
   },
   'library-no-match': {
     steps: [
@@ -148,7 +146,7 @@ export const SCENES = {
     steps: [
       ...TO_FULL_TEXT,
       'fullText.openSearch',
-      searchFirstWord('scriptureSearch.search', 'library.theme.generosity'),
+      searchTermName('scriptureSearch.search', 'tathagata'),
     ],
   },
   settings: {steps: ['home.settings']},
@@ -179,7 +177,11 @@ export const SCENES = {
   'storage-damaged': {parameters: {sample: 'damaged'}},
   'storage-read-failure': {parameters: {storage: 'readFailure'}},
   'storage-newer-version': {parameters: {sample: 'newerVersion'}},
-  recovery: {parameters: {browser: 'crash'}, steps: TO_BROWSER},
+  recovery: {
+    parameters: {browser: 'crash'},
+    expectedError: /Simulated rendering error/,
+    steps: TO_BROWSER,
+  },
 };
 
 /** The parameters that every scene starts from. */

@@ -7,10 +7,10 @@ const TRANSLATION_LOADERS = {
   vi: () => require('./translations/vi.json'),
   th: () => require('./translations/th.json'),
   hi: () => require('./translations/hi.json'),
-  de: () => require('./translations/en.json'),
+  de: () => require('./translations/de.json'),
   fr: () => require('./translations/fr.json'),
-  es: () => require('./translations/en.json'),
-  pt: () => require('./translations/en.json'),
+  es: () => require('./translations/es.json'),
+  pt: () => require('./translations/pt.json'),
 };
 
 /** Returns the interface text of `lang`, evaluating its file on first use. */

@@ -11,11 +11,10 @@ function isNear(first, second) {
 /**
  * Keeps a page of blocks at its block offset through reflows, and separates the
  * user's scrolling from scroll events that a reflow or a command caused.
- *
- * `scrollTo(y, isAnimated)` moves the view.
  */
-export function createScrollTracker({blockCount, initialOffset, scrollTo}) {
+export function createScrollTracker({blockCount, initialOffset}) {
   const blockHeights = new Array(blockCount).fill(0);
+  let scrollView = null;
   let blockOffset = initialOffset;
   let viewportHeight = 0;
   let contentHeight = 0;
@@ -32,7 +31,7 @@ export function createScrollTracker({blockCount, initialOffset, scrollTo}) {
     if (!isNear(targetY, pendingCommand?.y ?? currentY)) {
       const deadline = Date.now() + SCROLL_COMMAND_TIMEOUT_MS;
       pendingCommand = {y: targetY, deadline};
-      scrollTo(targetY, isAnimated);
+      scrollView?.scrollTo({y: targetY, animated: isAnimated});
     }
   }
 
@@ -56,6 +55,10 @@ export function createScrollTracker({blockCount, initialOffset, scrollTo}) {
 
   return {
     getBlockOffset: () => blockOffset,
+
+    setScrollView(view) {
+      scrollView = view;
+    },
 
     setBlockHeight(index, height) {
       blockHeights[index] = height;

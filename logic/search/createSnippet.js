@@ -1,37 +1,42 @@
 import {foldCharacters} from './foldText';
-import {getFoldedText} from './searchDocuments';
 
 const WIDE_SCRIPT_PATTERN = /[\u3040-\u9fff\uac00-\ud7a3]/;
-const CONTEXT_LENGTHS = {
-  wide: {before: 10, after: 24},
-  narrow: {before: 24, after: 56},
-};
+const BEFORE_WIDTH = 24;
+const AFTER_WIDTH = 56;
 const MAX_WORD_LENGTH = 12;
 
 // Combining marks of Latin, Devanagari and Thai, and low surrogates.
 const CONTINUATION_PATTERN =
   /[\u0300-\u036f\u0900-\u0903\u093a-\u094f\u0e31\u0e33-\u0e3a\u0e47-\u0e4e\udc00-\udfff]/;
 
-/** Converts an index into the folded text of `field` to an index into its text. */
-function toTextIndex(field, foldedIndex) {
-  const {text} = field;
-  if (getFoldedText(field).length === text.length) {
-    return foldedIndex;
-  }
-  const getShortfall = (index) =>
-    foldedIndex - foldCharacters(text.slice(0, index)).length;
+/** Returns the length of the start of `text` that folds to `foldedLength` characters. */
+function measurePrefix(text, foldedLength) {
+  const getShortfall = (length) =>
+    foldedLength - foldCharacters(text.slice(0, length)).length;
 
-  let index = Math.min(foldedIndex, text.length);
-  let shortfall = getShortfall(index);
+  let length = Math.min(foldedLength, text.length);
+  let shortfall = getShortfall(length);
   while (shortfall < 0) {
-    index = Math.max(index + shortfall, 0);
-    shortfall = getShortfall(index);
+    length = Math.max(length + shortfall, 0);
+    shortfall = getShortfall(length);
   }
-  while (shortfall > 0 && index < text.length) {
-    index += shortfall;
-    shortfall = getShortfall(index);
+  while (shortfall > 0 && length < text.length) {
+    length += shortfall;
+    shortfall = getShortfall(length);
   }
-  return index;
+  return length;
+}
+
+/** Converts a range of `foldedText` to the range of `text` that it came from. */
+function toTextRange(text, foldedText, range) {
+  if (foldedText.length === text.length) {
+    return range;
+  }
+  const start = measurePrefix(text, range.start);
+  return {
+    start,
+    end: start + measurePrefix(text.slice(start), range.end - range.start),
+  };
 }
 
 /** Moves `index` forward until it does not split a character from its marks. */
@@ -51,13 +56,18 @@ function findCutIndex(text, index) {
     : skipContinuations(text, index);
 }
 
-/** Splits the text of a matching `field` into `{before, match, after}` at its first match. */
-export function splitAtMatch(field, matchers) {
-  const {text} = field;
-  const foldedText = getFoldedText(field);
+/** Returns how many characters of `context` fit in `width` Latin characters. */
+function getContextLength(context, width) {
+  return WIDE_SCRIPT_PATTERN.test(context.slice(0, width / 4))
+    ? width / 2
+    : width;
+}
+
+/** Splits the field of a search `match` into `{before, match, after}` at the first matching word. */
+export function splitAtMatch({field: {text}, foldedText, matchers}) {
   const range = matchers.map((matcher) => matcher(foldedText)).find(Boolean);
-  const start = toTextIndex(field, range.start);
-  const end = skipContinuations(text, toTextIndex(field, range.end));
+  const {start, end: matchEnd} = toTextRange(text, foldedText, range);
+  const end = skipContinuations(text, matchEnd);
   return {
     before: text.slice(0, start),
     match: text.slice(start, end),
@@ -66,15 +76,21 @@ export function splitAtMatch(field, matchers) {
 }
 
 /** Like `splitAtMatch`, with the context shortened to about two lines. */
-export function createSnippet(field, matchers) {
-  const {before, match, after} = splitAtMatch(field, matchers);
-  const lengths =
-    CONTEXT_LENGTHS[WIDE_SCRIPT_PATTERN.test(match) ? 'wide' : 'narrow'];
+export function createSnippet(searchMatch) {
+  const {before, match, after} = splitAtMatch(searchMatch);
+  const beforeLength = getContextLength(
+    before.slice(-BEFORE_WIDTH),
+    BEFORE_WIDTH,
+  );
+  const afterLength = getContextLength(
+    after.slice(0, AFTER_WIDTH),
+    AFTER_WIDTH,
+  );
   const start =
-    before.length > lengths.before
-      ? findCutIndex(before, before.length - lengths.before)
+    before.length > beforeLength
+      ? findCutIndex(before, before.length - beforeLength)
       : 0;
-  const end = findCutIndex(after, lengths.after);
+  const end = findCutIndex(after, afterLength);
   const prefix = start > 0 ? `…${before.slice(start).trimStart()}` : before;
   const suffix = end < after.length ? `${after.slice(0, end)}…` : after;
   return {

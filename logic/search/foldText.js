@@ -1,8 +1,11 @@
 // Explicit ranges: Unicode property classes compile slowly without a JIT.
 const SEPARATOR_PATTERN =
-  /[\t-\r!-/:-@[-`{-~\u00a0-\u00a9\u00ab-\u00b1\u00b4\u00b6-\u00b8\u00bb\u00bf\u02bc\u0964\u0965\u2000-\u206f\u3000-\u3004\u3008-\u3020\u30fb\uff01-\uff0f\uff1a-\uff20\uff3b-\uff40\uff5b-\uff65]/g;
-const LATIN_ACCENT_PATTERN = /[\u0300-\u036f]/g;
-const VARIANT_PATTERN = /[ßæðøđıłœ\u30a1-\u30f6\u3400-\u9fff]/g;
+  /[\t-\r!-/:-@[-`{-~\u00a0-\u00bf\u02bc\u0964\u0965\u2000-\u206f\u3000-\u3004\u3008-\u3020\u30fb]/;
+
+// Separators, Latin letters and accents, katakana and Han: all that foldCharacter can change.
+const FOLDABLE_PATTERN =
+  /[\t-\r!-/:-@[-`{-\u036f\u0964\u0965\u1e00-\u1eff\u2000-\u206f\u3000-\u3020\u30a1-\u30f6\u30fb\u3400-\u9fff]/g;
+
 const LATIN_VARIANTS = {
   ß: 'ss',
   æ: 'ae',
@@ -15,17 +18,33 @@ const LATIN_VARIANTS = {
 };
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
-let hanVariants = null;
+const foldedCharacters = new Map();
 
-function foldVariant(character) {
+function foldCharacter(character) {
   if (character >= '\u3400') {
-    hanVariants ??= require('./hanVariants.json');
-    return hanVariants[character] ?? character;
+    return require('./hanVariants.json')[character] ?? character;
+  }
+  if (SEPARATOR_PATTERN.test(character)) {
+    return ' ';
+  }
+  if (character >= '\u30a1') {
+    return String.fromCharCode(
+      character.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET,
+    );
   }
   return (
     LATIN_VARIANTS[character] ??
-    String.fromCharCode(character.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET)
+    character.normalize('NFD').replace(/[\u0300-\u036f]/g, '')
   );
+}
+
+function getFoldedCharacter(character) {
+  let folded = foldedCharacters.get(character);
+  if (folded === undefined) {
+    folded = foldCharacter(character);
+    foldedCharacters.set(character, folded);
+  }
+  return folded;
 }
 
 /**
@@ -35,15 +54,11 @@ function foldVariant(character) {
 export function foldCharacters(text) {
   return (
     text
-      .replace(SEPARATOR_PATTERN, ' ')
-      .normalize('NFKD')
-      .toLowerCase()
-      .replace(LATIN_ACCENT_PATTERN, '')
-      // Recomposes Hangul syllables and voiced kana.
-      .normalize('NFC')
-      // Thai SARA AM has only a compatibility decomposition, which NFC keeps.
+      .normalize('NFKC')
+      // NFKC splits Thai SARA AM into a mark and another vowel.
       .replaceAll('\u0e4d\u0e32', '\u0e33')
-      .replace(VARIANT_PATTERN, foldVariant)
+      .toLowerCase()
+      .replace(FOLDABLE_PATTERN, getFoldedCharacter)
   );
 }
 

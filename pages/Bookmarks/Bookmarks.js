@@ -1,5 +1,6 @@
 import {ScrollView, StyleSheet} from 'react-native';
 
+import BookmarkRow from './BookmarkRow';
 import TextButton from '../../components/buttons/TextButton';
 import EmptyState from '../../components/EmptyState';
 import ListCardItem from '../../components/ListCardItem';
@@ -12,7 +13,6 @@ import {useSectionStates} from '../../data/store/progressHooks';
 import {useRecord} from '../../data/store/storeHooks';
 import {sortNewestFirst} from '../../logic/dates/storedDates';
 import {PAGE_CONTENT_STYLE} from '../../styles/layout';
-import BookmarkRow from './BookmarkRow';
 
 export default function Bookmarks({navigation}) {
   const {translate} = usePresentation();

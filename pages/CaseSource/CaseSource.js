@@ -1,5 +1,7 @@
 import {ScrollView, StyleSheet} from 'react-native';
 
+import {useVerification} from './useVerification';
+import VerificationResult from './VerificationResult';
 import ButtonRow, {ROW_BUTTON_STYLE} from '../../components/buttons/ButtonRow';
 import TextButton from '../../components/buttons/TextButton';
 import Card from '../../components/Card';
@@ -13,8 +15,6 @@ import Text from '../../components/text/Text';
 import {getSectionText, getSource} from '../../data/content/sectionAccessors';
 import {DEFAULT_LANGUAGE} from '../../logic/localization/languages';
 import {PAGE_CONTENT_STYLE} from '../../styles/layout';
-import {useVerification} from './useVerification';
-import VerificationResult from './VerificationResult';
 
 function Citation({source: {citation, container}}) {
   const index = citation.lastIndexOf(container);

@@ -1,6 +1,10 @@
 import {useCallback, useState} from 'react';
 import {Keyboard, useWindowDimensions} from 'react-native';
 
+import ContentsSheet from './ContentsSheet';
+import ScriptureList from './ScriptureList';
+import ScriptureSearch from './ScriptureSearch';
+import {useFullTextPosition} from './useFullTextPosition';
 import IconButton from '../../components/buttons/IconButton';
 import ParallelTextButton from '../../components/buttons/ParallelTextButton';
 import Divider from '../../components/Divider';
@@ -8,11 +12,7 @@ import Page from '../../components/Page';
 import PageHeader from '../../components/PageHeader';
 import TermSheet from '../../components/popups/TermSheet';
 import {usePresentation} from '../../components/presentation';
-import {useScriptureDisplay} from '../../data/store/useScriptureDisplay';
-import ContentsSheet from './ContentsSheet';
-import ScriptureList from './ScriptureList';
-import ScriptureSearch from './ScriptureSearch';
-import {useFullTextPosition} from './useFullTextPosition';
+import {useScriptureDisplay} from '../../components/useScriptureDisplay';
 
 /** The scripture of all sections on one page. `route.params.query` opens it in search. */
 export default function FullText({navigation, route}) {

@@ -6,6 +6,7 @@ import LinkButton from '../../components/buttons/LinkButton';
 import {usePresentation} from '../../components/presentation';
 import SectionTitle from '../../components/SectionTitle';
 import ScriptureParagraph from '../../components/text/ScriptureParagraph';
+import {useScriptureDisplay} from '../../components/useScriptureDisplay';
 import {getSectionText} from '../../data/content/sectionAccessors';
 import {SECTION_IDS} from '../../logic/content/structure';
 import {memoize} from '../../logic/memoize';
@@ -35,6 +36,7 @@ const ScriptureBlock = memo(function ScriptureBlock({
   onSectionPress,
 }) {
   const {colors, translate} = usePresentation();
+  const display = useScriptureDisplay();
   const testID = `fullText.block.${sectionId}.${blockIndex}`;
   if (blockIndex === 0) {
     return (
@@ -57,6 +59,7 @@ const ScriptureBlock = memo(function ScriptureBlock({
         isTarget && {backgroundColor: colors.accentContainer},
       ]}>
       <ScriptureParagraph
+        display={display}
         sectionId={sectionId}
         index={blockIndex - 1}
         onTermPress={onTermPress}

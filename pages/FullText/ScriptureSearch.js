@@ -11,10 +11,10 @@ import ResultCount from '../../components/ResultCount';
 import SearchableList from '../../components/SearchableList';
 import MatchText from '../../components/text/MatchText';
 import Text from '../../components/text/Text';
+import {useScriptureDisplay} from '../../components/useScriptureDisplay';
 import {useSearch} from '../../components/useSearch';
 import {getScriptureDocuments} from '../../data/content/searchCorpora';
 import {getSectionText} from '../../data/content/sectionAccessors';
-import {useScriptureDisplay} from '../../data/store/useScriptureDisplay';
 import {createSnippet} from '../../logic/search/createSnippet';
 
 /** Searches the scripture as it is displayed. `onSelect` receives the position of a passage. */
@@ -34,7 +34,7 @@ export default function ScriptureSearch({
   // Back closes the search before it closes the page.
   usePreventRemove(true, onClose);
 
-  function renderRow({document: {sectionId, paragraphIndex}, field}) {
+  function renderRow({document: {sectionId, paragraphIndex}, match}) {
     return (
       <Touchable
         testID={`scriptureSearch.result.${sectionId}.${paragraphIndex}`}
@@ -43,8 +43,8 @@ export default function ScriptureSearch({
         <Text variant="caption" color="textSecondary">
           {`${translate('common.section', {sectionId})} · ${getSectionText(sectionId, lang).title}`}
         </Text>
-        <Text variant="serif" lang={field.lang}>
-          <MatchText snippet={createSnippet(field, matchers)} />
+        <Text variant="serif" lang={match.field.lang}>
+          <MatchText snippet={createSnippet(match)} />
         </Text>
       </Touchable>
     );

@@ -1,5 +1,7 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 
+import ProgressCard from './ProgressCard';
+import TodayCard from './TodayCard';
 import BrandMark from '../../components/BrandMark';
 import IconButton from '../../components/buttons/IconButton';
 import Touchable from '../../components/buttons/Touchable';
@@ -15,8 +17,6 @@ import {
 } from '../../data/store/progressHooks';
 import {useTodayDate} from '../../data/store/useTodayDate';
 import {PAGE_CONTENT_STYLE} from '../../styles/layout';
-import ProgressCard from './ProgressCard';
-import TodayCard from './TodayCard';
 
 const DESTINATION_ROWS = [
   [

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import Landscape from './Landscape';
 import Touchable from '../../components/buttons/Touchable';
 import Icon from '../../components/Icon';
 import {usePresentation} from '../../components/presentation';
@@ -11,7 +12,6 @@ import {formatDate} from '../../logic/dates/formatDate';
 import {ORIGINAL_LANGUAGE} from '../../logic/localization/languages';
 import {getLandscapePalette} from '../../styles/landscapePalettes';
 import {RADII} from '../../styles/layout';
-import Landscape from './Landscape';
 
 const ACTION_LABEL_KEYS = {
   unread: 'home.begin',

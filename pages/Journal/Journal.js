@@ -2,6 +2,10 @@ import {useIsFocused} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {ScrollView} from 'react-native';
 
+import JournalRow from './JournalRow';
+import ReadingCalendar from './ReadingCalendar';
+import {useJournalDocuments} from './useJournalDocuments';
+import {useShareJournal} from './useShareJournal';
 import IconButton from '../../components/buttons/IconButton';
 import TextButton from '../../components/buttons/TextButton';
 import {EmptyStateContent} from '../../components/EmptyState';
@@ -17,10 +21,6 @@ import {useNotes} from '../../data/store/storeHooks';
 import {useTodayDate} from '../../data/store/useTodayDate';
 import {combineNotes} from '../../logic/reflections/combineNotes';
 import {PAGE_CONTENT_STYLE} from '../../styles/layout';
-import JournalRow from './JournalRow';
-import ReadingCalendar from './ReadingCalendar';
-import {useJournalDocuments} from './useJournalDocuments';
-import {useShareJournal} from './useShareJournal';
 
 function JournalList({notes, todayDate}) {
   const {translate} = usePresentation();
@@ -33,8 +33,8 @@ function JournalList({notes, todayDate}) {
       onQueryChange={setQuery}
       items={results}
       getKey={({document: {note}}) => `${note.sectionId}:${note.id}`}
-      renderRow={({document, field}) => (
-        <JournalRow document={document} field={field} matchers={matchers} />
+      renderRow={({document, match}) => (
+        <JournalRow document={document} match={match} />
       )}
       header={
         <>

@@ -15,7 +15,7 @@ import {
 import {getPreviewText} from '../../logic/reflections/reflectionText';
 import {createSnippet, splitAtMatch} from '../../logic/search/createSnippet';
 
-function JournalRow({document: {note}, field, matchers}) {
+function JournalRow({document: {note}, match}) {
   const navigation = useNavigation();
   const {lang, translate} = usePresentation();
   const {id: noteId, sectionId, questionId} = note;
@@ -36,15 +36,15 @@ function JournalRow({document: {note}, field, matchers}) {
         field="reflectionQuestions"
         variant="serifSmall"
         color="onPrimaryContainer">
-        {field?.name === 'question' ? (
-          <MatchText snippet={splitAtMatch(field, matchers)} />
+        {match?.field.name === 'question' ? (
+          <MatchText snippet={splitAtMatch(match)} />
         ) : (
           getQuestionText(note, lang)
         )}
       </ContentText>
       <UserText numberOfLines={4}>
-        {field?.name === 'text' ? (
-          <MatchText snippet={createSnippet(field, matchers)} />
+        {match?.field.name === 'text' ? (
+          <MatchText snippet={createSnippet(match)} />
         ) : (
           getPreviewText(note.text)
         )}

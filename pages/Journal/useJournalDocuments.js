@@ -5,7 +5,7 @@ import {
   getQuestionText,
   getSectionText,
 } from '../../data/content/sectionAccessors';
-import {getFoldedText} from '../../logic/search/searchDocuments';
+import {foldDocument} from '../../logic/search/searchDocuments';
 
 const FOLD_BATCH_SIZE = 25;
 
@@ -36,7 +36,7 @@ export function useJournalDocuments(notes) {
       if (start < documents.length) {
         timeoutId = setTimeout(() => {
           const batch = documents.slice(start, start + FOLD_BATCH_SIZE);
-          batch.forEach(({fields}) => fields.forEach(getFoldedText));
+          batch.forEach(foldDocument);
           scheduleBatch(start + FOLD_BATCH_SIZE);
         });
       }

@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import LibraryRow from './LibraryRow';
 import PillButton from '../../components/buttons/PillButton';
 import TextButton from '../../components/buttons/TextButton';
 import Card from '../../components/Card';
@@ -19,7 +20,6 @@ import {useSectionStates} from '../../data/store/progressHooks';
 import {useLazyRecords, useRecord} from '../../data/store/storeHooks';
 import {THEME_IDS} from '../../logic/content/structure';
 import {getBestAttempt} from '../../logic/quiz/scoring';
-import LibraryRow from './LibraryRow';
 
 function ThemeFilters({selectedThemeIds, onChange}) {
   const {translate} = usePresentation();
@@ -118,7 +118,7 @@ export default function Library({navigation}) {
     </EmptyStateContent>
   );
 
-  function renderRow({document: {sectionId}, field}) {
+  function renderRow({document: {sectionId}, match}) {
     const isInSection = (record) => record?.sectionId === sectionId;
     return (
       <LibraryRow
@@ -126,8 +126,7 @@ export default function Library({navigation}) {
         state={sectionStates.get(sectionId)}
         isBookmarked={bookmarks.some(isInSection)}
         bestAttempt={bestAttempts.find(isInSection)}
-        field={field}
-        matchers={matchers}
+        match={match}
       />
     );
   }

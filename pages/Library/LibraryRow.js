@@ -9,20 +9,13 @@ import MatchText from '../../components/text/MatchText';
 import Text from '../../components/text/Text';
 import {createSnippet, splitAtMatch} from '../../logic/search/createSnippet';
 
-/** A section with its marks, and the search match in `field` if there is one. */
-function LibraryRow({
-  sectionId,
-  state,
-  isBookmarked,
-  bestAttempt,
-  field,
-  matchers,
-}) {
+/** A section with its marks, and the search match if there is one. */
+function LibraryRow({sectionId, state, isBookmarked, bestAttempt, match}) {
   const navigation = useNavigation();
   const {translate} = usePresentation();
-  const isTitleMatch = field?.blockKey === 'title';
-  const snippet =
-    field && !isTitleMatch ? createSnippet(field, matchers) : null;
+  const blockKey = match?.field.blockKey;
+  const isTitleMatch = blockKey === 'title';
+  const snippet = match && !isTitleMatch ? createSnippet(match) : null;
 
   const marks = (
     <View style={styles.marks}>
@@ -48,9 +41,7 @@ function LibraryRow({
       sectionId={sectionId}
       state={state}
       title={
-        isTitleMatch ? (
-          <MatchText snippet={splitAtMatch(field, matchers)} />
-        ) : undefined
+        isTitleMatch ? <MatchText snippet={splitAtMatch(match)} /> : undefined
       }
       marks={(isBookmarked || bestAttempt || state !== 'unread') && marks}
       details={[
@@ -62,12 +53,12 @@ function LibraryRow({
       onPress={() =>
         navigation.navigate('SectionReader', {
           sectionId,
-          blockKey: field?.blockKey,
+          blockKey,
         })
       }>
       {snippet && (
         <Text variant="serifSmall" color="textSecondary">
-          {field.blockKey === 'terms' && `${translate('reader.keyTerms')} · `}
+          {blockKey === 'terms' && `${translate('reader.keyTerms')} · `}
           <MatchText snippet={snippet} />
         </Text>
       )}

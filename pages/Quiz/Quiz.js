@@ -2,6 +2,8 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import uuid from 'react-native-uuid';
 
+import QuizQuestion from './QuizQuestion';
+import QuizResult from './QuizResult';
 import ButtonRow, {ROW_BUTTON_STYLE} from '../../components/buttons/ButtonRow';
 import TextButton from '../../components/buttons/TextButton';
 import {useDispatch} from '../../components/messages';
@@ -22,8 +24,6 @@ import {
   COMPACT_FONT_SCALE,
   PAGE_MARGIN,
 } from '../../styles/layout';
-import QuizQuestion from './QuizQuestion';
-import QuizResult from './QuizResult';
 
 function QuizProgress({index, total}) {
   const {colors, translate} = usePresentation();

@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {ScrollView} from 'react-native';
 import uuid from 'react-native-uuid';
 
+import ReflectionForm from './ReflectionForm';
 import Page from '../../components/Page';
 import PageHeader from '../../components/PageHeader';
 import {usePresentation} from '../../components/presentation';
 import RecordsStatus from '../../components/RecordsStatus';
 import {useNotes} from '../../data/store/storeHooks';
-import ReflectionForm from './ReflectionForm';
 
 /** Edits the note `noteId` of a question, or a new note when there is no `noteId`. */
 export default function ReflectionEditor({route}) {

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, TextInput, View} from 'react-native';
 
+import {useReflectionEditing} from './useReflectionEditing';
 import IconButton from '../../components/buttons/IconButton';
 import PillButton from '../../components/buttons/PillButton';
 import Icon from '../../components/Icon';
@@ -27,7 +28,6 @@ import {
   RADII,
 } from '../../styles/layout';
 import {getUserTextStyle} from '../../styles/typography';
-import {useReflectionEditing} from './useReflectionEditing';
 
 function StatusLine({characterCount, hasDraft}) {
   const {lang, translate} = usePresentation();

@@ -1,13 +1,30 @@
+import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {getSpokenBlockKey} from './useReadAlong';
+import {useParagraphSeek} from './useSectionPlayback';
 import {usePresentation} from '../../components/presentation';
 import LinkedText from '../../components/text/LinkedText';
 import ScriptureParagraph from '../../components/text/ScriptureParagraph';
+import {useScriptureDisplay} from '../../components/useScriptureDisplay';
 import {getSectionText} from '../../data/content/sectionAccessors';
 import {usePlaybackState} from '../../data/store/playbackContext';
 import {RADII, READER_MARGIN} from '../../styles/layout';
-import {getSpokenBlockKey} from './useReadAlong';
-import {useParagraphSeek} from './useSectionPlayback';
+
+/** The paragraphs that can be on screen together with the parallel text button. */
+const URGENT_PARAGRAPH_COUNT = 2;
+
+/** Pinyin makes hundreds of cells, so paragraphs further down change after the first ones have painted. */
+function DisplayedScripture(props) {
+  const display = useScriptureDisplay();
+  const deferredDisplay = useDeferredValue(display);
+  return (
+    <ScriptureParagraph
+      {...props}
+      display={props.index < URGENT_PARAGRAPH_COUNT ? display : deferredDisplay}
+    />
+  );
+}
 
 export default function ParagraphBlock({
   block: {key, part, index},
@@ -31,7 +48,7 @@ export default function ParagraphBlock({
         isSpoken && {backgroundColor: colors.primaryContainer},
       ]}>
       {part === 'scripture' ? (
-        <ScriptureParagraph
+        <DisplayedScripture
           sectionId={sectionId}
           index={index}
           onTermPress={onTermPress}

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import {getActiveTrack, usePlayParts} from './useSectionPlayback';
 import ParallelTextButton from '../../components/buttons/ParallelTextButton';
 import PillButton from '../../components/buttons/PillButton';
 import Divider from '../../components/Divider';
@@ -15,7 +16,6 @@ import {
 import {formatDuration} from '../../logic/dates/formatDuration';
 import {isAdvancing} from '../../logic/playback/playbackReducer';
 import {READER_MARGIN} from '../../styles/layout';
-import {getActiveTrack, usePlayParts} from './useSectionPlayback';
 
 function PlayPartButton({audio: {sectionId, part, durationSec}}) {
   const {translate} = usePresentation();

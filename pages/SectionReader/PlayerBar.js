@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {getActiveTrack} from './useSectionPlayback';
 import IconButton from '../../components/buttons/IconButton';
 import Touchable from '../../components/buttons/Touchable';
 import {useDispatch} from '../../components/messages';
@@ -21,7 +22,6 @@ import {
   COMPACT_FONT_SCALE,
   MIN_TOUCH_SIZE,
 } from '../../styles/layout';
-import {getActiveTrack} from './useSectionPlayback';
 
 function RateButton() {
   const {lang, translate} = usePresentation();

@@ -1,14 +1,14 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import SectionTitle from '../../components/SectionTitle';
-import ThemeTags from '../../components/ThemeTags';
-import {READER_MARGIN} from '../../styles/layout';
 import FooterBlock from './FooterBlock';
 import ParagraphBlock from './ParagraphBlock';
 import PartHeaderBlock from './PartHeaderBlock';
 import ReflectionsBlock from './ReflectionsBlock';
 import {CaseBlock, PracticeBlock, TermsBlock} from './studyBlocks';
+import SectionTitle from '../../components/SectionTitle';
+import ThemeTags from '../../components/ThemeTags';
+import {READER_MARGIN} from '../../styles/layout';
 
 function TitleBlock({sectionId}) {
   return (

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import uuid from 'react-native-uuid';
 
+import {getActiveTrack, usePlayParts} from './useSectionPlayback';
 import IconButton from '../../components/buttons/IconButton';
 import PillButton from '../../components/buttons/PillButton';
 import {useDispatch} from '../../components/messages';
@@ -22,7 +23,6 @@ import {PARTS, SECTION_COUNT} from '../../logic/content/structure';
 import {toStoredDateTime} from '../../logic/dates/storedDates';
 import {isAdvancing} from '../../logic/playback/playbackReducer';
 import {COMPACT_FONT_SCALE} from '../../styles/layout';
-import {getActiveTrack, usePlayParts} from './useSectionPlayback';
 
 function PlayAllButton({sectionId}) {
   const {translate} = usePresentation();

@@ -1,7 +1,8 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {StudyBlock} from './studyBlocks';
 import LinkButton from '../../components/buttons/LinkButton';
 import Touchable from '../../components/buttons/Touchable';
 import Card from '../../components/Card';
@@ -15,7 +16,6 @@ import {useNotes} from '../../data/store/storeHooks';
 import {combineNotes} from '../../logic/reflections/combineNotes';
 import {getPreviewText} from '../../logic/reflections/reflectionText';
 import {RADII} from '../../styles/layout';
-import {StudyBlock} from './studyBlocks';
 
 function QuestionCard({sectionText, question, notes}) {
   const navigation = useNavigation();
@@ -68,9 +68,9 @@ export default function ReflectionsBlock({sectionId}) {
     sectionId,
     isLive: useIsFocused(),
   });
-  const notes = useMemo(
-    () => combineNotes(reflections, drafts),
-    [reflections, drafts],
+  // Deferred, so that years of notes do not delay the first paint of the section.
+  const notes = useDeferredValue(
+    useMemo(() => combineNotes(reflections, drafts), [reflections, drafts]),
   );
   const sectionText = getSectionText(sectionId, lang);
 

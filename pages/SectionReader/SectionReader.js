@@ -1,11 +1,6 @@
 import {useCallback, useMemo, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import Page from '../../components/Page';
-import TermSheet from '../../components/popups/TermSheet';
-import {usePresentation} from '../../components/presentation';
-import {getSectionText} from '../../data/content/sectionAccessors';
-import {COLUMN_STYLE} from '../../styles/layout';
 import {createBlocks} from './createBlocks';
 import PlayerBar from './PlayerBar';
 import ReaderBlock from './ReaderBlock';
@@ -14,6 +9,11 @@ import {useMarkAsRead} from './useMarkAsRead';
 import {useReadAlong} from './useReadAlong';
 import {useReadingPosition} from './useReadingPosition';
 import {useSectionPlayback} from './useSectionPlayback';
+import Page from '../../components/Page';
+import TermSheet from '../../components/popups/TermSheet';
+import {usePresentation} from '../../components/presentation';
+import {getSectionText} from '../../data/content/sectionAccessors';
+import {COLUMN_STYLE} from '../../styles/layout';
 
 /** One visit to one section. `targetBlockKey` names a search match to open at. */
 function SectionVisit({sectionId, targetBlockKey, onSectionChange}) {

@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
 
+import {getParagraphKey} from './createBlocks';
+import {getActiveTrack} from './useSectionPlayback';
 import {useIsMotionReduced} from '../../components/presentation';
 import {usePlaybackController} from '../../data/store/playbackContext';
 import {getSpokenParagraphIndex} from '../../logic/playback/playbackReducer';
-import {getParagraphKey} from './createBlocks';
-import {getActiveTrack} from './useSectionPlayback';
 
 /** Returns the key of the block being spoken in `sectionId`, or null. */
 export function getSpokenBlockKey(state, sectionId) {

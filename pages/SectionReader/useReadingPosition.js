@@ -1,5 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {createRef, useCallback, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {Animated} from 'react-native';
 
 import {useDispatch} from '../../components/messages';
@@ -25,7 +25,6 @@ export function useReadingPosition({
   const dispatch = useDispatch();
   const {getCurrentTime} = useServices();
   const throttle = useThrottledSave();
-  const [scrollViewRef] = useState(createRef);
   const [scrollFraction] = useState(() => new Animated.Value(0));
 
   const [tracker] = useState(() => {
@@ -39,7 +38,6 @@ export function useReadingPosition({
     return createScrollTracker({
       blockCount: blocks.length,
       initialOffset: targetIndex >= 0 ? targetIndex : resumeOffset,
-      scrollTo: (y, animated) => scrollViewRef.current?.scrollTo({y, animated}),
     });
   });
 
@@ -91,7 +89,7 @@ export function useReadingPosition({
         throttle.schedule(savePosition);
       },
       scrollViewProps: {
-        ref: scrollViewRef,
+        ref: tracker.setScrollView,
         scrollEventThrottle: 16,
         onScroll: handleScroll,
         onScrollBeginDrag: tracker.handleDragStart,
@@ -101,12 +99,5 @@ export function useReadingPosition({
           tracker.setContentHeight(height),
       },
     };
-  }, [
-    tracker,
-    throttle,
-    savePosition,
-    scrollFraction,
-    scrollViewRef,
-    onScrollEnd,
-  ]);
+  }, [tracker, throttle, savePosition, scrollFraction, onScrollEnd]);
 }

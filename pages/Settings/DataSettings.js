@@ -1,14 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 
+import ExportBackupRow from './ExportBackupRow';
+import ImportBackupRow from './ImportBackupRow';
+import SettingsGroup from './SettingsGroup';
 import IconRow from '../../components/IconRow';
 import {useDispatch, useShowMessage} from '../../components/messages';
 import Popup from '../../components/popups/Popup';
 import {usePresentation} from '../../components/presentation';
 import {progressReset} from '../../data/store/actions';
-import ExportBackupRow from './ExportBackupRow';
-import ImportBackupRow from './ImportBackupRow';
-import SettingsGroup from './SettingsGroup';
 
 function ResetProgressRow() {
   const {translate} = usePresentation();

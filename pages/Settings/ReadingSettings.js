@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
+import ChoiceSetting from './ChoiceSetting';
+import SettingsGroup from './SettingsGroup';
 import Card from '../../components/Card';
 import IconRow from '../../components/IconRow';
 import {usePresentation} from '../../components/presentation';
@@ -9,8 +11,6 @@ import {APPEARANCES} from '../../data/storage/recordValidators';
 import {DEFAULT_LANGUAGE, LANGUAGES} from '../../logic/localization/languages';
 import {getTextScale, TEXT_SIZE_STEPS} from '../../logic/reading/textSize';
 import {COMPACT_FONT_SCALE, RADII} from '../../styles/layout';
-import ChoiceSetting from './ChoiceSetting';
-import SettingsGroup from './SettingsGroup';
 
 export default function ReadingSettings() {
   const navigation = useNavigation();

@@ -1,12 +1,12 @@
 import {ScrollView} from 'react-native';
 
+import DataSettings from './DataSettings';
+import ReadingSettings from './ReadingSettings';
+import StudySettings from './StudySettings';
 import Page from '../../components/Page';
 import PageHeader from '../../components/PageHeader';
 import {usePresentation} from '../../components/presentation';
 import {PAGE_CONTENT_STYLE} from '../../styles/layout';
-import DataSettings from './DataSettings';
-import ReadingSettings from './ReadingSettings';
-import StudySettings from './StudySettings';
 
 export default function Settings() {
   const {translate} = usePresentation();

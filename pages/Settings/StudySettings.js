@@ -1,3 +1,5 @@
+import ChoiceSetting from './ChoiceSetting';
+import SettingsGroup from './SettingsGroup';
 import LinkButton from '../../components/buttons/LinkButton';
 import SwitchRow from '../../components/inputs/SwitchRow';
 import {useDispatch, useShowMessage} from '../../components/messages';
@@ -10,8 +12,6 @@ import {useTodayDate} from '../../data/store/useTodayDate';
 import {formatDate} from '../../logic/dates/formatDate';
 import {formatAudioRate} from '../../logic/localization/formatNumber';
 import {AUDIO_RATES} from '../../logic/playback/playbackReducer';
-import ChoiceSetting from './ChoiceSetting';
-import SettingsGroup from './SettingsGroup';
 
 export default function StudySettings() {
   const {lang, translate} = usePresentation();

@@ -1,12 +1,19 @@
-import {isChinese} from '../../logic/localization/languages';
-import {useSetting} from './storeHooks';
+import {useMemo} from 'react';
+
+import {usePresentation} from './presentation';
+import {useSetting} from '../data/store/storeHooks';
+import {isChinese} from '../logic/localization/languages';
 
 /** Returns the language paired with the scripture and the one that carries pinyin; each may be null. */
 export function useScriptureDisplay() {
-  const lang = useSetting('lang');
+  const {lang} = usePresentation();
   const storedParallelLang = useSetting('parallelLang');
   const isPinyinShown = useSetting('isPinyinShown');
   const parallelLang = storedParallelLang === lang ? null : storedParallelLang;
   const chineseLang = [lang, parallelLang].find(isChinese) ?? null;
-  return {parallelLang, pinyinLang: isPinyinShown ? chineseLang : null};
+  const pinyinLang = isPinyinShown ? chineseLang : null;
+  return useMemo(
+    () => ({parallelLang, pinyinLang}),
+    [parallelLang, pinyinLang],
+  );
 }
