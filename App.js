@@ -15,7 +15,7 @@ import {createStore} from './data/store/createStore';
 import {PlaybackProvider} from './data/store/playbackContext';
 import {ServicesContext, useServices} from './data/store/servicesContext';
 import {StoreContext, useSetting, useStoreState} from './data/store/storeHooks';
-import StorageProblem from './pages/StorageProblem';
+import StorageError from './pages/StorageError';
 
 function AppContent({status}) {
   const {systemInterface} = useServices();
@@ -35,7 +35,7 @@ function AppContent({status}) {
         {status === 'ready' ? (
           <AppNavigator />
         ) : (
-          <StorageProblem status={status} />
+          <StorageError status={status} />
         )}
         <DamageNotice />
       </ErrorBoundary>
@@ -44,7 +44,7 @@ function AppContent({status}) {
 }
 
 /** Renders nothing, under the splash screen, until the stored language and theme are known. */
-function LaunchGate() {
+function AppProviders() {
   const status = useStoreState((state) => state.status);
   if (status === 'loading') {
     return null;
@@ -72,7 +72,7 @@ export default function App({services}) {
     <ServicesContext value={services}>
       <StoreContext value={store}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <LaunchGate />
+          <AppProviders />
         </SafeAreaProvider>
       </StoreContext>
     </ServicesContext>

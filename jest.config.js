@@ -7,7 +7,7 @@ const ES_MODULE_PACKAGES = [
   'expo',
   '@expo',
   '@react-navigation',
-  '@shopify/flash-list',
+  '@legendapp/list',
   'standard-navigation',
   'make-plural',
 ];
@@ -24,10 +24,7 @@ module.exports = {
       testMatch: [
         '<rootDir>/__tests__/{acceptance,pages,services}/**/*.test.js',
       ],
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup',
-        '@shopify/flash-list/jestSetup',
-      ],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
       transformIgnorePatterns,
     },

@@ -3,8 +3,8 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import Icon from './Icon';
 import {usePresentation} from './presentation';
 import {COLUMN_STYLE} from '../styles/layout';
-import Heading from './text/Heading';
-import Text from './text/Text';
+import HeadingText from './text/HeadingText';
+import StyledText from './text/StyledText';
 import {useAnnouncement} from './useAnnouncement';
 
 /** The content of `EmptyState`, for use inside a list that already scrolls. */
@@ -26,13 +26,13 @@ export function EmptyStateContent({
         <Icon name={icon} size={52} color={isError ? 'error' : 'primary'} />
       </View>
       {title && (
-        <Heading variant="title" style={styles.text}>
+        <HeadingText variant="title" style={styles.text}>
           {title}
-        </Heading>
+        </HeadingText>
       )}
-      <Text variant="serif" style={[styles.text, styles.message]}>
+      <StyledText variant="serif" style={[styles.text, styles.message]}>
         {message}
-      </Text>
+      </StyledText>
       <View style={styles.actions}>{children}</View>
     </View>
   );

@@ -1,20 +1,20 @@
 import {Component} from 'react';
 
-import TextButton from './buttons/TextButton';
+import LabeledButton from './buttons/LabeledButton';
 import EmptyState from './EmptyState';
 import {usePresentation} from './presentation';
 
 function RecoveryScreen({onRecover}) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   return (
     <EmptyState
       isError
       icon="healing"
-      title={translate('recovery.title')}
-      message={translate('recovery.message')}>
-      <TextButton
+      title={getText('recovery.title')}
+      message={getText('recovery.message')}>
+      <LabeledButton
         kind="primary"
-        label={translate('recovery.action')}
+        label={getText('recovery.action')}
         testID="recovery.action"
         onPress={onRecover}
       />

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import Touchable from './buttons/Touchable';
 import Icon from './Icon';
-import Text from './text/Text';
+import StyledText from './text/StyledText';
 
 /** An icon, a label and a hint, followed by `children`. With `onPress` it is a button. */
 export default function IconRow({
@@ -19,11 +19,13 @@ export default function IconRow({
     <>
       <Icon name={icon} size={22} color={isDestructive ? 'error' : 'primary'} />
       <View style={styles.labels}>
-        <Text color={isDestructive ? 'error' : 'text'}>{label}</Text>
+        <StyledText color={isDestructive ? 'error' : 'text'}>
+          {label}
+        </StyledText>
         {hint && (
-          <Text variant="caption" color="textSecondary">
+          <StyledText variant="caption" color="textSecondary">
             {hint}
-          </Text>
+          </StyledText>
         )}
       </View>
       {children}

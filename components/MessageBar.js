@@ -7,11 +7,11 @@ import LinkButton from './buttons/LinkButton';
 import Icon from './Icon';
 import {useCurrentMessage, useShowMessage} from './messages';
 import {usePresentation} from './presentation';
-import Text from './text/Text';
+import StyledText from './text/StyledText';
 
 /** Shows the current message at the foot of the focused page. */
 export default function MessageBar() {
-  const {colors, translate} = usePresentation();
+  const {colors, getText} = usePresentation();
   const message = useCurrentMessage();
   const showMessage = useShowMessage();
   const isFocused = useIsFocused();
@@ -40,12 +40,12 @@ export default function MessageBar() {
         {message.isError && (
           <Icon name="error-outline" size={20} color="onInverseSurface" />
         )}
-        <Text color="onInverseSurface" style={styles.text}>
+        <StyledText color="onInverseSurface" style={styles.text}>
           {message.text}
-        </Text>
+        </StyledText>
         {message.onUndo && (
           <LinkButton
-            label={translate('common.undo')}
+            label={getText('common.undo')}
             color="inversePrimary"
             testID="message.undo"
             onPress={undoAction}

@@ -2,21 +2,21 @@ import {StyleSheet, View} from 'react-native';
 
 import {usePresentation} from './presentation';
 import Tag from './Tag';
-import Text from './text/Text';
-import {formatDate} from '../logic/dates/formatDate';
+import StyledText from './text/StyledText';
+import {formatDisplayDate} from '../logic/dates/formatDisplayDate';
 import {getRecordedDate} from '../logic/dates/storedDates';
 
 /** The date of a note after an optional `prefix`, and a tag if the note has unsaved text. */
 export default function NoteDate({note, prefix}) {
-  const {lang, translate} = usePresentation();
-  const dateText = formatDate(getRecordedDate(note.createdAt), lang);
+  const {lang, getText} = usePresentation();
+  const dateText = formatDisplayDate(getRecordedDate(note.createdAt), lang);
   return (
     <View style={styles.row}>
-      <Text variant="caption" color="textSecondary" style={styles.date}>
+      <StyledText variant="caption" color="textSecondary" style={styles.date}>
         {prefix ? `${prefix} · ${dateText}` : dateText}
-      </Text>
+      </StyledText>
       {note.hasDraft && (
-        <Tag tone="accent" label={translate('reflection.draft')} />
+        <Tag tone="accent" label={getText('reflection.draft')} />
       )}
     </View>
   );

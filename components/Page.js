@@ -18,6 +18,7 @@ export default function Page({header, footer, testID, children}) {
     // "padding" on both platforms: Android 15 and later do not resize the window.
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       testID={testID}
       style={[styles.fill, {backgroundColor: colors.background}]}>
       <View style={[styles.fill, insetStyle]}>

@@ -2,30 +2,30 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import {COLUMN_STYLE, COMPACT_FONT_SCALE} from '../styles/layout';
-import IconButton from './buttons/IconButton';
+import SymbolButton from './buttons/SymbolButton';
 import {usePresentation} from './presentation';
-import Heading from './text/Heading';
+import HeadingText from './text/HeadingText';
 
 /** A back or close button, an optional `title`, and `children` after them. */
 export default function PageHeader({title, isCloseable = false, children}) {
   const navigation = useNavigation();
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   return (
     <View style={styles.header}>
-      <IconButton
+      <SymbolButton
         icon={isCloseable ? 'close' : 'arrow-back'}
-        label={translate(isCloseable ? 'common.close' : 'common.back')}
+        label={getText(isCloseable ? 'common.close' : 'common.back')}
         testID="header.back"
         onPress={() => navigation.goBack()}
       />
       {title && (
-        <Heading
+        <HeadingText
           variant="header"
           level={1}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.title}>
           {title}
-        </Heading>
+        </HeadingText>
       )}
       {children}
     </View>

@@ -1,16 +1,16 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
-import TextButton from './buttons/TextButton';
+import LabeledButton from './buttons/LabeledButton';
 import {EmptyStateContent} from './EmptyState';
 import {usePresentation} from './presentation';
 
 /** The loading or failed state of stored records. Renders nothing once they are ready. */
 export default function RecordsStatus({status, onRetry}) {
-  const {colors, translate} = usePresentation();
+  const {colors, getText} = usePresentation();
   if (status === 'loading') {
     return (
       <ActivityIndicator
-        aria-label={translate('common.loading')}
+        accessibilityLabel={getText('common.loading')}
         color={colors.primary}
         style={styles.indicator}
       />
@@ -21,9 +21,9 @@ export default function RecordsStatus({status, onRetry}) {
       <EmptyStateContent
         isError
         icon="error-outline"
-        title={translate('storage.readFailedTitle')}
-        message={translate('storage.readFailed')}>
-        <TextButton label={translate('common.tryAgain')} onPress={onRetry} />
+        title={getText('storage.readFailedTitle')}
+        message={getText('storage.readFailed')}>
+        <LabeledButton label={getText('common.tryAgain')} onPress={onRetry} />
       </EmptyStateContent>
     );
   }

@@ -1,18 +1,19 @@
 import {StyleSheet} from 'react-native';
 
-import Text from './text/Text';
+import StyledText from './text/StyledText';
+import {useAnnouncement} from './useAnnouncement';
 
 /** The line above a list that says how many items it has. Screen readers hear it change. */
 export default function ResultCount({children, testID}) {
+  useAnnouncement(children);
   return (
-    <Text
-      aria-live="polite"
+    <StyledText
       variant="caption"
       color="textSecondary"
       testID={testID}
       style={styles.count}>
       {children}
-    </Text>
+    </StyledText>
   );
 }
 

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {usePresentation} from './presentation';
 import {DEFAULT_LANGUAGE} from '../logic/localization/languages';
 import {COMPACT_FONT_SCALE} from '../styles/layout';
-import Text from './text/Text';
+import StyledText from './text/StyledText';
 
 /** A section number in a circle. */
 export default function SectionBadge({sectionId, isFilled = false, size = 38}) {
@@ -11,14 +11,14 @@ export default function SectionBadge({sectionId, isFilled = false, size = 38}) {
   const backgroundColor = isFilled ? colors.primary : colors.primaryContainer;
   return (
     <View style={[styles.badge, {width: size, height: size, backgroundColor}]}>
-      <Text
+      <StyledText
         variant="subtitle"
         lang={DEFAULT_LANGUAGE}
         color={isFilled ? 'onPrimary' : 'onPrimaryContainer'}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={{fontSize: size * 0.41}}>
         {sectionId}
-      </Text>
+      </StyledText>
     </View>
   );
 }

@@ -9,30 +9,20 @@ import {getSectionText} from '../data/content/sectionAccessors';
 
 /**
  * A section in a list: number, title, `children`, themes, and `marks` at the side.
- * `title` replaces the plain title, and `details` are added to the spoken label.
+ * `title` replaces the plain title.
  */
 export default function SectionRow({
   sectionId,
   state,
   title,
   marks,
-  details = [],
   children,
   ...props
 }) {
-  const {lang, translate} = usePresentation();
+  const {lang} = usePresentation();
   const sectionText = getSectionText(sectionId, lang);
-  const label = [
-    translate('common.section', {sectionId}),
-    sectionText.title,
-    translate(`states.${state}`),
-    ...details,
-  ];
   return (
-    <Touchable
-      aria-label={label.filter(Boolean).join(', ')}
-      style={styles.row}
-      {...props}>
+    <Touchable style={styles.row} {...props}>
       <SectionBadge sectionId={sectionId} isFilled={state === 'read'} />
       <View style={styles.body}>
         <ContentText record={sectionText} field="title" variant="subtitle">

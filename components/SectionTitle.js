@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {usePresentation} from './presentation';
 import ContentText from './text/ContentText';
-import Text from './text/Text';
+import StyledText from './text/StyledText';
 import {useScriptureDisplay} from './useScriptureDisplay';
 import {
   getSection,
@@ -29,21 +29,21 @@ export default function SectionTitle({
     : getSection(sectionId).originalTitle;
   return (
     <View style={styles.title}>
-      <Text
+      <StyledText
         variant="serif"
         lang={ORIGINAL_LANGUAGE}
         color="accent"
         style={[styles.centered, styles.original]}>
         {originalTitle + formatChineseOrdinal(sectionId)}
-      </Text>
+      </StyledText>
       {pinyinLang && (
-        <Text
+        <StyledText
           variant="serifSmall"
           lang={DEFAULT_LANGUAGE}
           color="textSecondary"
           style={styles.centered}>
           {getSectionPinyin(sectionId).title.join(' ')}
-        </Text>
+        </StyledText>
       )}
       <ContentText
         record={getSectionText(sectionId, lang)}

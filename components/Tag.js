@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Icon from './Icon';
 import {usePresentation} from './presentation';
 import {RADII} from '../styles/layout';
-import Text from './text/Text';
+import StyledText from './text/StyledText';
 
 const TONES = {
   primary: {background: 'primaryContainer', foreground: 'onPrimaryContainer'},
@@ -24,12 +24,12 @@ export default function Tag({label, icon, tone = 'primary', style, testID}) {
         style,
       ]}>
       {icon && <Icon name={icon} size={18} color={foreground} />}
-      <Text
+      <StyledText
         variant={icon ? 'labelSmall' : 'tag'}
         color={foreground}
         style={styles.label}>
         {label}
-      </Text>
+      </StyledText>
     </View>
   );
 }

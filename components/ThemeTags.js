@@ -5,11 +5,11 @@ import Tag from './Tag';
 import {getSection} from '../data/content/sectionAccessors';
 
 export default function ThemeTags({sectionId, style}) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   return (
     <View style={[styles.tags, style]}>
       {getSection(sectionId).themes.map((themeId) => (
-        <Tag key={themeId} label={translate(`themes.${themeId}`)} />
+        <Tag key={themeId} label={getText(`themes.${themeId}`)} />
       ))}
     </View>
   );

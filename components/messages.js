@@ -3,6 +3,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useRef,
   useState,
 } from 'react';
 
@@ -53,17 +54,34 @@ export function useShowMessage() {
 export function useDispatch() {
   const store = useStore();
   const showMessage = useShowMessage();
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   return useCallback(
     async (action) => {
       try {
         await store.dispatch(action);
         return true;
       } catch {
-        showMessage({text: translate('storage.writeFailed'), isError: true});
+        showMessage({text: getText('storage.writeFailed'), isError: true});
         return false;
       }
     },
-    [store, showMessage, translate],
+    [store, showMessage, getText],
+  );
+}
+
+/** Like `useDispatch`, for saves that the reader did not ask for: only the first failure is shown. */
+export function useBackgroundDispatch() {
+  const store = useStore();
+  const dispatch = useDispatch();
+  const hasFailedRef = useRef(false);
+  return useCallback(
+    async (action) => {
+      if (hasFailedRef.current) {
+        await store.dispatch(action).catch(() => {});
+      } else {
+        hasFailedRef.current = !(await dispatch(action));
+      }
+    },
+    [store, dispatch],
   );
 }

@@ -41,7 +41,7 @@ export function PresentationProvider({children}) {
   const presentation = useMemo(
     () => ({
       lang,
-      translate: getTranslator(lang),
+      getText: getTranslator(lang),
       textScale,
       isDark,
       colors: isDark ? DARK_COLORS : LIGHT_COLORS,
@@ -71,7 +71,7 @@ export function ScreenPresentation({children}) {
   );
 }
 
-/** Returns `{lang, translate, textScale, isDark, colors}`. */
+/** Returns `{lang, getText, textScale, isDark, colors}`. */
 export function usePresentation() {
   return useContext(PresentationContext);
 }

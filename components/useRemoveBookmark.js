@@ -4,7 +4,7 @@ import {bookmarkAdded, bookmarkRemoved} from '../data/store/actions';
 
 /** Returns `removeBookmark(bookmark)`, which offers Undo and resolves to whether it was removed. */
 export function useRemoveBookmark() {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const dispatch = useDispatch();
   const showMessage = useShowMessage();
 
@@ -12,7 +12,7 @@ export function useRemoveBookmark() {
     const isRemoved = await dispatch(bookmarkRemoved(bookmark.sectionId));
     if (isRemoved) {
       showMessage({
-        text: translate('bookmarks.removed'),
+        text: getText('bookmarks.removed'),
         onUndo: () => dispatch(bookmarkAdded(bookmark)),
       });
     }

@@ -69,7 +69,7 @@ async function startDevServer({port = 0, onOutput = () => {}} = {}) {
     [
       require.resolve('expo/bin/cli'),
       'start',
-      '--dev-client',
+      ...['--dev-client', '--scheme', 'dewlight'],
       '--port',
       String(metroPort),
     ],

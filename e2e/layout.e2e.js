@@ -75,6 +75,16 @@ test.each(LANGUAGE_CODES)(
   },
 );
 
+test('Thai SARA AM is drawn with its ring, which shaping takes from another character', async () => {
+  const page = await openPage();
+  const [withSaraAm, withSaraAa] = await page.evaluate(() => {
+    const context = document.createElement('canvas').getContext('2d');
+    context.font = '100px NotoSansThai-Regular';
+    return ['คำ', 'คา'].map((text) => context.measureText(text).width);
+  });
+  expect(withSaraAm).toBeCloseTo(withSaraAa, 0);
+});
+
 test('a Thai term link is inline text, so its line wraps between words', async () => {
   const page = await openPage({parameters: {lang: 'th'}});
   await openSection(page, 5);

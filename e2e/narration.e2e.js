@@ -1,7 +1,7 @@
-import {getSectionAudio} from '../data/content/audioAccessors';
-import {loadTranslations} from '../logic/localization/loadTranslations';
 import {getElement, openSection, pressElements} from './support/openPreview';
 import {setUpBrowser} from './support/setUpBrowser';
+import {getSectionAudio} from '../data/content/audioAccessors';
+import {loadTranslations} from '../logic/localization/loadTranslations';
 
 const openPage = setUpBrowser();
 

@@ -7,51 +7,49 @@ import IconRow from '../components/IconRow';
 import Page from '../components/Page';
 import PageHeader from '../components/PageHeader';
 import {usePresentation} from '../components/presentation';
-import Heading from '../components/text/Heading';
-import Text from '../components/text/Text';
+import HeadingText from '../components/text/HeadingText';
+import StyledText from '../components/text/StyledText';
 import {PAGE_CONTENT_STYLE} from '../styles/layout';
 
 const TOPICS = ['disclaimer', 'text', 'narration', 'privacy'];
 
 export default function About({navigation}) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   return (
-    <Page
-      testID="about"
-      header={<PageHeader title={translate('about.title')} />}>
+    <Page testID="about" header={<PageHeader title={getText('about.title')} />}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.identity}>
           <BrandMark size={72} />
-          <Text variant="display" style={styles.centered}>
-            {translate('app.name')}
-          </Text>
-          <Text color="textSecondary" style={styles.centered}>
-            {translate('app.subtitle')}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {translate('about.version', {version: appConfig.expo.version})}
-          </Text>
-          <Text
+          <StyledText variant="display" style={styles.centered}>
+            {getText('app.name')}
+          </StyledText>
+          <StyledText color="textSecondary" style={styles.centered}>
+            {getText('app.subtitle')}
+          </StyledText>
+          <StyledText variant="caption" color="textSecondary">
+            {getText('about.version', {version: appConfig.expo.version})}
+          </StyledText>
+          <StyledText
             variant="serifItalic"
             color="accent"
             style={[styles.centered, styles.origin]}>
-            {translate('about.name')}
-          </Text>
+            {getText('about.name')}
+          </StyledText>
         </View>
         {TOPICS.map((topic) => (
           <Card key={topic} style={styles.topic}>
-            <Heading variant="readingHeading">
-              {translate(`about.${topic}Title`)}
-            </Heading>
-            <Text selectable variant="readingSmall">
-              {translate(`about.${topic}`)}
-            </Text>
+            <HeadingText variant="readingHeading">
+              {getText(`about.${topic}Title`)}
+            </HeadingText>
+            <StyledText selectable variant="readingSmall">
+              {getText(`about.${topic}`)}
+            </StyledText>
           </Card>
         ))}
         <Card style={styles.licenses}>
           <IconRow
             icon="description"
-            label={translate('about.licenses')}
+            label={getText('about.licenses')}
             testID="about.licenses"
             onPress={() => navigation.navigate('Licenses')}
           />

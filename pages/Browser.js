@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
 import {Linking, StyleSheet, View} from 'react-native';
 
-import IconButton from '../components/buttons/IconButton';
-import TextButton from '../components/buttons/TextButton';
+import LabeledButton from '../components/buttons/LabeledButton';
+import SymbolButton from '../components/buttons/SymbolButton';
 import EmptyState from '../components/EmptyState';
 import {useShowMessage} from '../components/messages';
 import Page from '../components/Page';
@@ -10,31 +10,32 @@ import PageHeader from '../components/PageHeader';
 import {usePresentation} from '../components/presentation';
 import ProgressLine from '../components/ProgressLine';
 import RecordsStatus from '../components/RecordsStatus';
-import Text from '../components/text/Text';
+import StyledText from '../components/text/StyledText';
 import {useServices} from '../data/store/servicesContext';
 import {DEFAULT_LANGUAGE} from '../logic/localization/languages';
 import {
   getHostName,
+  isInlineFrameAddress,
   isSecureAddress,
   isWebAddress,
 } from '../logic/sources/webAddresses';
 import {COMPACT_FONT_SCALE} from '../styles/layout';
 
-const PROBLEMS = {
+const ERROR_STATES = {
   offline: {icon: 'cloud-off', messageKey: 'common.offline'},
   failed: {icon: 'error-outline', messageKey: 'browser.failed'},
   insecure: {icon: 'no-encryption', messageKey: 'browser.insecure'},
 };
 
-/** The in-app browser. Its `status` is 'connecting', 'open' or a key of PROBLEMS. */
+/** The in-app browser. Its `status` is 'connecting', 'open' or a key of ERROR_STATES. */
 export default function Browser({route}) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const {SourceBrowser, isOnline} = useServices();
   const showMessage = useShowMessage();
   const [status, setStatus] = useState('connecting');
   const [currentUrl, setCurrentUrl] = useState(route.params.url);
   const [progress, setProgress] = useState(0);
-  const problem = PROBLEMS[status];
+  const errorState = ERROR_STATES[status];
 
   useEffect(() => {
     if (status === 'connecting') {
@@ -55,7 +56,7 @@ export default function Browser({route}) {
       setCurrentUrl(url);
       setStatus('insecure');
     }
-    return isSecureAddress(url);
+    return isSecureAddress(url) || (!isTopFrame && isInlineFrameAddress(url));
   }
 
   async function reportLoadError() {
@@ -70,14 +71,14 @@ export default function Browser({route}) {
 
   function openExternally() {
     Linking.openURL(currentUrl).catch(() =>
-      showMessage({text: translate('browser.openFailed'), isError: true}),
+      showMessage({text: getText('browser.openFailed'), isError: true}),
     );
   }
 
   const header = (
     <>
       <PageHeader isCloseable>
-        <Text
+        <StyledText
           variant="label"
           lang={DEFAULT_LANGUAGE}
           numberOfLines={1}
@@ -86,15 +87,15 @@ export default function Browser({route}) {
           testID="browser.host"
           style={styles.hostName}>
           {getHostName(currentUrl)}
-        </Text>
-        <IconButton
+        </StyledText>
+        <SymbolButton
           icon="open-in-browser"
-          label={translate('browser.openExternally')}
+          label={getText('browser.openExternally')}
           testID="browser.openExternally"
           onPress={openExternally}
         />
       </PageHeader>
-      <ProgressLine fraction={problem || progress === 1 ? 0 : progress} />
+      <ProgressLine fraction={errorState || progress === 1 ? 0 : progress} />
     </>
   );
 
@@ -109,26 +110,26 @@ export default function Browser({route}) {
           onError={reportLoadError}
         />
       )}
-      {!problem && progress < 1 && (
+      {!errorState && progress < 1 && (
         <View style={styles.loading}>
           <RecordsStatus status="loading" />
         </View>
       )}
-      {problem && (
+      {errorState && (
         <EmptyState
           isError
-          icon={problem.icon}
-          message={translate(problem.messageKey)}>
+          icon={errorState.icon}
+          message={getText(errorState.messageKey)}>
           {status !== 'insecure' && (
-            <TextButton
+            <LabeledButton
               kind="primary"
-              label={translate('common.tryAgain')}
+              label={getText('common.tryAgain')}
               onPress={retryLoad}
             />
           )}
           {status !== 'offline' && (
-            <TextButton
-              label={translate('browser.openExternally')}
+            <LabeledButton
+              label={getText('browser.openExternally')}
               onPress={openExternally}
             />
           )}

@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
-import TextButton from '../components/buttons/TextButton';
 import Touchable from '../components/buttons/Touchable';
-import {EmptyStateContent} from '../components/EmptyState';
+import NoMatches from '../components/NoMatches';
 import Page from '../components/Page';
 import PageHeader from '../components/PageHeader';
 import TermSheet from '../components/popups/TermSheet';
@@ -11,8 +10,8 @@ import {usePresentation} from '../components/presentation';
 import ResultCount from '../components/ResultCount';
 import SearchableList from '../components/SearchableList';
 import ContentText from '../components/text/ContentText';
+import StyledText from '../components/text/StyledText';
 import TermOriginal from '../components/text/TermOriginal';
-import Text from '../components/text/Text';
 import {useSearch} from '../components/useSearch';
 import {getGlossaryDocuments} from '../data/content/searchCorpora';
 import {DEFAULT_LANGUAGE} from '../logic/localization/languages';
@@ -32,15 +31,18 @@ function TermRow({term, onPress}) {
         />
         <TermOriginal term={term} />
       </View>
-      <Text variant="serifSmall" lang={DEFAULT_LANGUAGE} color="textSecondary">
+      <StyledText
+        variant="serifSmall"
+        lang={DEFAULT_LANGUAGE}
+        color="textSecondary">
         {[term.pinyin, term.sanskrit].filter(Boolean).join(' · ')}
-      </Text>
+      </StyledText>
     </Touchable>
   );
 }
 
 export default function Glossary({navigation}) {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const [query, setQuery] = useState('');
   const [openTermId, setOpenTermId] = useState(null);
   const {results} = useSearch(getGlossaryDocuments(lang), query);
@@ -53,9 +55,9 @@ export default function Glossary({navigation}) {
   return (
     <Page
       testID="glossary"
-      header={<PageHeader title={translate('glossary.title')} />}>
+      header={<PageHeader title={getText('glossary.title')} />}>
       <SearchableList
-        searchLabel={translate('glossary.search')}
+        searchLabel={getText('glossary.search')}
         query={query}
         onQueryChange={setQuery}
         items={results}
@@ -66,19 +68,15 @@ export default function Glossary({navigation}) {
         header={
           results.length > 0 ? (
             <ResultCount testID="glossary.count">
-              {translate('glossary.termCount', {count: results.length})}
+              {getText('glossary.termCount', {count: results.length})}
             </ResultCount>
           ) : null
         }
         emptyState={
-          <EmptyStateContent
-            icon="search-off"
-            message={translate('glossary.noMatches')}>
-            <TextButton
-              label={translate('common.clear')}
-              onPress={() => setQuery('')}
-            />
-          </EmptyStateContent>
+          <NoMatches
+            message={getText('glossary.noMatches')}
+            onClear={() => setQuery('')}
+          />
         }
         testID="glossary"
       />

@@ -11,9 +11,9 @@ import {LANGUAGE_CODES, LANGUAGES} from '../logic/localization/languages';
 import {PAGE_CONTENT_STYLE} from '../styles/layout';
 
 export default function Language() {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const dispatch = useDispatch();
-  const title = translate('settings.language');
+  const title = getText('settings.language');
   return (
     <Page testID="language" header={<PageHeader title={title} />}>
       <ScrollView contentContainerStyle={PAGE_CONTENT_STYLE}>

@@ -7,7 +7,7 @@ import ListCardItem from '../components/ListCardItem';
 import Page from '../components/Page';
 import PageHeader from '../components/PageHeader';
 import {usePresentation} from '../components/presentation';
-import Text from '../components/text/Text';
+import StyledText from '../components/text/StyledText';
 import {getLicenses} from '../data/content/getLicenses';
 import {DEFAULT_LANGUAGE} from '../logic/localization/languages';
 import {PAGE_CONTENT_STYLE} from '../styles/layout';
@@ -21,10 +21,13 @@ function LicenseRow({name, license, paragraphs}) {
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.summary}>
         <View style={styles.labels}>
-          <Text lang={DEFAULT_LANGUAGE}>{name}</Text>
-          <Text variant="caption" lang={DEFAULT_LANGUAGE} color="textSecondary">
+          <StyledText lang={DEFAULT_LANGUAGE}>{name}</StyledText>
+          <StyledText
+            variant="caption"
+            lang={DEFAULT_LANGUAGE}
+            color="textSecondary">
             {license}
-          </Text>
+          </StyledText>
         </View>
         <Icon
           name={isExpanded ? 'expand-less' : 'expand-more'}
@@ -33,26 +36,26 @@ function LicenseRow({name, license, paragraphs}) {
       </Touchable>
       {isExpanded &&
         paragraphs.map((paragraph, index) => (
-          <Text
+          <StyledText
             key={index}
             selectable
             variant="caption"
             lang={DEFAULT_LANGUAGE}
             style={styles.paragraph}>
             {paragraph}
-          </Text>
+          </StyledText>
         ))}
     </View>
   );
 }
 
 export default function Licenses() {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const licenses = getLicenses();
   return (
     <Page
       testID="licenses"
-      header={<PageHeader title={translate('about.licenses')} />}>
+      header={<PageHeader title={getText('about.licenses')} />}>
       <FlatList
         data={licenses}
         keyExtractor={({name}) => name}

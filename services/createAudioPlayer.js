@@ -77,6 +77,11 @@ export function createAudioPlayer() {
     [Event.PlaybackQueueEnded]: () => emitForQueue({type: 'queueEnded'}),
     [Event.PlaybackError]: () =>
       emitForQueue({type: 'trackFailed', index: activeIndex}),
+    [Event.PlaybackPlayWhenReadyChanged]({playWhenReady}) {
+      if (!playWhenReady) {
+        emit({type: 'playerPaused'});
+      }
+    },
     [Event.RemoteDuck]({paused, permanent}) {
       if (paused || permanent) {
         emit({type: 'pauseRequested'});
@@ -127,6 +132,7 @@ export function createAudioPlayer() {
     loadQueue,
     stop,
     play: () => TrackPlayer.play(),
+    isPaused: async () => !(await TrackPlayer.getPlayWhenReady()),
     pause: () => TrackPlayer.pause(),
     seekTo: (positionSec) => TrackPlayer.seekTo(positionSec),
     skipTo: (index, positionSec) => TrackPlayer.skip(index, positionSec),

@@ -1,7 +1,7 @@
 import {SECTION_COUNT} from '../logic/content/structure';
 
 // The Today card moves from dawn at section 1 to night at section 32. Within each
-// group of stops the sky keeps a contrast of 4.5:1 or more with `ink`.
+// group of stops the sky keeps a contrast of 4.5:1 or more with `skyText`.
 const DAY_STOPS = [
   {
     skyTop: '#f3e2d4',
@@ -127,7 +127,7 @@ export function getLandscapePalette(sectionId, isDark) {
   return {
     ...(isDark ? mapColors(scene, dimColor) : scene),
     ...FOREGROUND[isDark ? 'dark' : 'light'],
-    ink: isDark || isNight ? '#f2f6f5' : '#0a4d48',
+    skyText: isDark || isNight ? '#f2f6f5' : '#0a4d48',
     isNight,
     orbProgress,
   };

@@ -1,6 +1,6 @@
+import {SCRIPT_FONTS} from './fonts';
 import {LANGUAGES} from '../logic/localization/languages';
 import {memoize} from '../logic/memoize';
-import {SCRIPT_FONTS} from './fonts';
 
 // `isScaled` variants follow the text size setting. `isControl` variants use the
 // system font in Latin scripts. No `lineHeight` means the script's reading height.
@@ -43,8 +43,9 @@ const LATIN_OVERLINE_STYLE = {
   textTransform: 'uppercase',
 };
 
-// Stacked marks need this much height, or Android clips them.
+// Stacked marks need this much height, or the first line clips them.
 const MIN_LINE_HEIGHTS = {Latn: 1.25, Deva: 1.65, Thai: 1.7};
+const MIN_VIETNAMESE_LINE_HEIGHT = 1.5;
 const MIN_CJK_LINE_HEIGHT = 1.5;
 
 /** Returns the text style of `variant`. The platform applies the system font scale on top. */
@@ -57,6 +58,7 @@ export const getTextStyle = memoize((variant, lang, textScale) => {
   const scriptLineHeight = Math.max(
     lineHeight ?? fonts.lineHeight,
     MIN_LINE_HEIGHTS[script] ?? MIN_CJK_LINE_HEIGHT,
+    lang === 'vi' ? MIN_VIETNAMESE_LINE_HEIGHT : 0,
     variant === 'readingSmall' ? fonts.lineHeight - 0.1 : 0,
   );
 

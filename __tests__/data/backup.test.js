@@ -117,6 +117,20 @@ describe('merging', () => {
     ]);
   });
 
+  test('does not attach an old draft to the reflection that it became', () => {
+    const [draft] = BACKUP.drafts;
+    const records = mergeInto(
+      indexReflections({
+        ...draft,
+        text: 'The finished thought',
+        createdAt: NOW,
+      }),
+    );
+    expect(selectByPrefix(records, 'draft:')).toEqual([
+      {...draft, id: expect.not.stringMatching(draft.id)},
+    ]);
+  });
+
   test('keeps the settings and positions of a device with a reading history', () => {
     expect(mergeInto({readLog: createReadLog([9])})).toMatchObject({
       settings: FRESH_RECORDS.settings,
@@ -138,6 +152,18 @@ describe('parsing', () => {
     ['another key order', JSON.stringify(backupFixture, reverseKeys)],
   ])('a file with %s reads the same', (_, text) => {
     expect(parseBackup(text)).toEqual(BACKUP);
+  });
+
+  test.each([
+    ['a date that does not exist', {createdAt: '2026-02-31T08:00:00Z'}],
+    ['an hour that does not exist', {updatedAt: '2026-02-01T29:00:00Z'}],
+    ['text too large for one stored value', {text: 'a'.repeat(3_000_000)}],
+  ])('a reflection with %s is counted as damaged', (_, changes) => {
+    const text = JSON.stringify({
+      ...backupFixture,
+      reflections: [{...backupFixture.reflections[0], ...changes}],
+    });
+    expect(parseBackup(text)).toMatchObject({reflections: [], damagedCount: 1});
   });
 
   test('a file cut at any length is reported as truncated', () => {

@@ -2,7 +2,7 @@ import moment from 'moment';
 
 import {formatChineseOrdinal} from '../../logic/content/formatChineseOrdinal';
 import {createMonthWeeks} from '../../logic/dates/calendarMonth';
-import {formatDate} from '../../logic/dates/formatDate';
+import {formatDisplayDate} from '../../logic/dates/formatDisplayDate';
 import {createTranslator} from '../../logic/localization/createTranslator';
 import {formatAudioRate} from '../../logic/localization/formatNumber';
 import {LANGUAGE_CODES} from '../../logic/localization/languages';
@@ -37,11 +37,11 @@ test.each([
   ['es', '9 de marzo de 2026'],
   ['pt', '9 de março de 2026'],
 ])('a date in %s reads %s', (lang, expected) => {
-  expect(formatDate('2026-03-09', lang)).toBe(expected);
+  expect(formatDisplayDate('2026-03-09', lang)).toBe(expected);
 });
 
 test('formatting a date leaves the global moment locale unchanged', () => {
-  formatDate('2026-03-09', 'hi');
+  formatDisplayDate('2026-03-09', 'hi');
   expect(moment.locale()).toBe('en');
 });
 

@@ -183,6 +183,11 @@ describe('Open source', () => {
     },
   );
 
+  test('allows the blank frame of a publisher’s bot check', async () => {
+    const {shouldLoad} = await openBrowser();
+    expect(shouldLoad('about:blank', false)).toBe(true);
+  });
+
   test('offers the system browser for a plain http redirect', async () => {
     const {shouldLoad} = await openBrowser();
     act(() => {

@@ -1,7 +1,8 @@
-import {screen, within} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 
 import {createSettings} from '../support/records';
 import {
+  advanceTime,
   getStoredValue,
   pressElements,
   renderApp,
@@ -16,6 +17,10 @@ async function openFullText(options) {
 
 test('starts at section 1 and renders only what is near the viewport', async () => {
   await openFullText();
+  fireEvent(screen.getByTestId('fullText.list'), 'layout', {
+    nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 700}},
+  });
+  await advanceTime();
   expect(screen.getByTestId('fullText.block.1.1')).toBeOnTheScreen();
   expect(screen.queryByTestId('fullText.block.32.1')).toBeNull();
 });

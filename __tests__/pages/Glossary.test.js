@@ -34,3 +34,11 @@ test('a term leads to a section that uses it', async () => {
   await pressElements('glossary.term.raft', 'termSheet.section.6');
   expect(screen.getByTestId('reader.number')).toHaveTextContent('6/32');
 });
+
+test('Japanese terms are in the order of their readings', async () => {
+  await renderApp({languageTags: ['ja-JP']});
+  await pressElements('home.glossary');
+  expect(screen.getByTestId('glossary.list')).toHaveTextContent(
+    /悪道.*阿修羅.*阿羅漢.*筏のたとえ/,
+  );
+});

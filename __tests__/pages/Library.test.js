@@ -59,7 +59,7 @@ test('theme filters combine with AND', async () => {
 
 test('Clear removes the query and the filters', async () => {
   await searchLibrary('zzzz');
-  await pressElements('library.theme.compassion', 'library.clear');
+  await pressElements('library.theme.compassion', 'search.clear');
   expect(getListedIds('library.section').slice(0, 3)).toEqual([1, 2, 3]);
 });
 
@@ -74,7 +74,9 @@ test('a row speaks its state and bookmark', async () => {
     records: {readLog: createReadLog([1]), bookmarks: [createBookmark(1)]},
   });
   await pressElements('home.library');
-  expect(screen.getByTestId('library.section.1')).toHaveAccessibleName(
-    'Section 1, How the gathering began, Read, Bookmarked',
-  );
+  expect(
+    within(screen.getByTestId('library.section.1')).getByLabelText(
+      'Read, Bookmarked',
+    ),
+  ).toBeOnTheScreen();
 });

@@ -131,6 +131,27 @@ describe('a draft', () => {
     expect(screen.getByText('Draft')).toBeOnTheScreen();
   });
 
+  test('of an edit can be discarded', async () => {
+    const services = await renderApp({
+      records: indexReflections(createReflection()),
+    });
+    await pressElements('home.today', 'reader.note');
+    await typeText('reflection.input', 'Edited');
+    await advanceTime(1000);
+    await pressElements('reflection.discard');
+    expect(getInput()).toHaveDisplayValue('Washing the bowls');
+    await pressElements('header.back');
+    expect(getStoredValues(services, 'draft:')).toEqual([]);
+  });
+
+  test('is not brought back by a keystroke during Save', async () => {
+    const services = await writeReflection('A thought');
+    fireEvent.press(screen.getByTestId('reflection.save'));
+    await typeText('reflection.input', 'A thoughts');
+    await advanceTime(2000);
+    expect(getStoredValues(services, 'draft:')).toEqual([]);
+  });
+
   test('is removed by Save', async () => {
     const services = await writeReflection('A thought');
     await advanceTime(1000);

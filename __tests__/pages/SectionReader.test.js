@@ -102,6 +102,19 @@ describe('the reading position', () => {
     });
   });
 
+  test('stays cleared after a reset from the section’s own Settings button', async () => {
+    const services = await openFirstSection();
+    await dragReader(3.5 * BLOCK_HEIGHT);
+    await pressElements(
+      'reader.textSize',
+      'settings.reset',
+      'popup.confirm',
+      'header.back',
+      'header.back',
+    );
+    expect(getStoredValue(services, 'progress')).toEqual([]);
+  });
+
   test('starts at the top for a section finished on an earlier day', async () => {
     await openFirstSection({
       readLog: createReadLog([1]),

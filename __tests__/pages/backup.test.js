@@ -38,6 +38,16 @@ test('Export shares no partial file when storage cannot be read', async () => {
   expect(fileTransfer.shareFile).not.toHaveBeenCalled();
 });
 
+test('Export includes a damaged value whose copy could not be stored', async () => {
+  const storage = createMemoryStorage({bookmarks: '[{"id":'});
+  storage.failures.write = true;
+  const {fileTransfer} = await renderApp({storage});
+  await pressElements('popup.close', 'home.settings', 'settings.exportBackup');
+  expect(
+    JSON.parse(fileTransfer.shareFile.mock.lastCall[0].text).recoveries,
+  ).toMatchObject([{rawValue: '[{"id":'}]);
+});
+
 test('Import shows what it found before it changes anything', async () => {
   const {storage} = await pickBackup(BACKUP_TEXT);
   expect(screen.getByTestId('backup.count.readLog')).toHaveTextContent(

@@ -1,4 +1,4 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
 
 import {getSectionAudio} from '../../data/content/audioAccessors';
@@ -127,6 +127,13 @@ describe('pausing', () => {
     expect(player.isPlaying).toBe(false);
   });
 
+  test('disconnecting headphones, which pauses the native player, shows Resume', async () => {
+    await playSection();
+    await act(fakeTrackPlayer.nativeModule.pause);
+    await advanceTime();
+    expect(screen.getByTestId('player.toggle')).toHaveAccessibleName('Resume');
+  });
+
   test('the Term Sheet does not pause', async () => {
     await playSection();
     await pressElements('reader.term.nirvana');
@@ -183,6 +190,13 @@ describe('controls', () => {
   test('the slider seeks', async () => {
     await playSection();
     fireEvent(screen.getByTestId('player.seek'), 'slidingComplete', 12);
+    await advanceTime();
+    expect(player.positionSec).toBe(12);
+  });
+
+  test('a screen reader seeks without a drag', async () => {
+    await playSection();
+    fireEvent(screen.getByTestId('player.seek'), 'valueChange', 12);
     await advanceTime();
     expect(player.positionSec).toBe(12);
   });

@@ -44,7 +44,7 @@ describe.each([
     (background) => {
       const contrasts = SECTION_IDS.map((id) =>
         getLandscapePalette(id, theme === 'dark'),
-      ).map((palette) => getContrast(palette.ink, palette[background]));
+      ).map((palette) => getContrast(palette.skyText, palette[background]));
       expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_CONTRAST);
     },
   );

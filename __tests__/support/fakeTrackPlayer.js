@@ -12,6 +12,7 @@ const EVENT_NAMES = [
   'playback-progress-updated',
   'playback-queue-ended',
   'playback-error',
+  'playback-play-when-ready-changed',
   'remote-duck',
   'remote-pause',
   'remote-play',
@@ -92,6 +93,7 @@ const nativeModule = {
   }),
   reset: requireSetup(async () => {
     state.isPlaying = false;
+    emit('playback-play-when-ready-changed', {playWhenReady: false});
     await new Promise((resolve) => setTimeout(resolve, RESET_DELAY_MS));
     state.queue = [];
     emit('playback-active-track-changed', {});
@@ -99,8 +101,10 @@ const nativeModule = {
   play: requireSetup(() => !state.isPlaying && startTrack()),
   pause: requireSetup(() => {
     state.isPlaying = false;
+    emit('playback-play-when-ready-changed', {playWhenReady: false});
     emit('playback-state', {state: 'paused'});
   }),
+  getPlayWhenReady: requireSetup(() => state.isPlaying),
   skip: requireSetup(selectTrack),
   seekTo: requireSetup((positionSec) => {
     state.positionSec = positionSec;

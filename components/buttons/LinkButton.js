@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {MIN_TOUCH_SIZE} from '../../styles/layout';
 import Icon from '../Icon';
 import Touchable from './Touchable';
-import Text from '../text/Text';
+import StyledText from '../text/StyledText';
 
 /** A button with no background, for a minor action. */
 export default function LinkButton({
@@ -16,9 +16,9 @@ export default function LinkButton({
   return (
     <Touchable style={[styles.button, style]} {...props}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="labelSmall" color={color} style={styles.label}>
+      <StyledText variant="labelSmall" color={color} style={styles.label}>
         {label}
-      </Text>
+      </StyledText>
     </Touchable>
   );
 }

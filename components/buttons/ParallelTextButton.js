@@ -12,10 +12,10 @@ const ORIGINAL_TEXT_LABEL = '原文';
 
 /** Opens the parallel text and pinyin options, and is filled while one is on. */
 export default function ParallelTextButton({testID}) {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const {parallelLang, pinyinLang} = useScriptureDisplay();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const title = translate('parallel.title');
+  const title = getText('parallel.title');
   return (
     <>
       <PillButton
@@ -23,7 +23,9 @@ export default function ParallelTextButton({testID}) {
         label={isChinese(lang) ? title : ORIGINAL_TEXT_LABEL}
         labelLang={isChinese(lang) ? lang : ORIGINAL_LANGUAGE}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        aria-label={title}
+        aria-label={
+          isChinese(lang) ? title : `${title}, ${ORIGINAL_TEXT_LABEL}`
+        }
         aria-expanded={isSheetOpen}
         testID={testID}
         onPress={() => setIsSheetOpen(true)}

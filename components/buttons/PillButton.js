@@ -4,7 +4,7 @@ import {MIN_TOUCH_SIZE} from '../../styles/layout';
 import Icon from '../Icon';
 import {usePresentation} from '../presentation';
 import Touchable from './Touchable';
-import Text from '../text/Text';
+import StyledText from '../text/StyledText';
 
 const KINDS = {
   primary: {background: 'primary', border: 'primary', foreground: 'onPrimary'},
@@ -38,14 +38,14 @@ export default function PillButton({
         {icon && (
           <Icon name={icon} size={18} color={foreground} style={styles.icon} />
         )}
-        <Text
+        <StyledText
           variant="labelSmall"
           lang={labelLang}
           color={foreground}
           maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={styles.label}>
           {label}
-        </Text>
+        </StyledText>
       </View>
     </Touchable>
   );

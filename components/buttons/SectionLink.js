@@ -9,11 +9,11 @@ import ContentText from '../text/ContentText';
 
 /** A compact row with a section's number and title. */
 export default function SectionLink({sectionId, isCurrent = false, ...props}) {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const sectionText = getSectionText(sectionId, lang);
   return (
     <Touchable
-      aria-label={`${translate('common.section', {sectionId})}, ${sectionText.title}`}
+      aria-label={`${getText('common.section', {sectionId})}, ${sectionText.title}`}
       style={styles.row}
       {...props}>
       <SectionBadge sectionId={sectionId} size={32} isFilled={isCurrent} />

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 
 import Touchable from '../buttons/Touchable';
 import Icon from '../Icon';
-import Text from '../text/Text';
+import StyledText from '../text/StyledText';
 
 /** One option of a vertical single-choice list. `lang` is the language of `label`. */
 export default function RadioRow({label, lang, isSelected, ...props}) {
@@ -17,9 +17,9 @@ export default function RadioRow({label, lang, isSelected, ...props}) {
         color={isSelected ? 'primary' : 'textSecondary'}
         size={22}
       />
-      <Text lang={lang} style={styles.label}>
+      <StyledText lang={lang} style={styles.label}>
         {label}
-      </Text>
+      </StyledText>
     </Touchable>
   );
 }

@@ -1,9 +1,10 @@
 import {StyleSheet, TextInput, View} from 'react-native';
 
 import {RADII} from '../../styles/layout';
-import IconButton from '../buttons/IconButton';
+import SymbolButton from '../buttons/SymbolButton';
 import Icon from '../Icon';
 import {usePresentation} from '../presentation';
+import Placeholder from './Placeholder';
 
 export default function SearchInput({
   label,
@@ -12,7 +13,7 @@ export default function SearchInput({
   style,
   ...props
 }) {
-  const {colors, isDark, translate} = usePresentation();
+  const {colors, isDark, getText} = usePresentation();
   return (
     <View
       style={[
@@ -21,11 +22,16 @@ export default function SearchInput({
         style,
       ]}>
       <Icon name="search" color="textSecondary" />
+      {value === '' && (
+        <Placeholder
+          text={label}
+          numberOfLines={1}
+          style={styles.placeholder}
+        />
+      )}
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
-        placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         autoCapitalize="none"
@@ -37,10 +43,10 @@ export default function SearchInput({
         {...props}
       />
       {value !== '' && (
-        <IconButton
+        <SymbolButton
           icon="close"
           color="textSecondary"
-          label={`${translate('common.clear')}: ${label}`}
+          label={`${getText('common.clear')}: ${label}`}
           onPress={() => onChangeText('')}
         />
       )}
@@ -56,6 +62,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.control,
   },
+  placeholder: {left: 48, right: 8, justifyContent: 'center'},
   input: {
     flex: 1,
     minWidth: 0,

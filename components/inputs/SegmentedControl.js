@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE, RADII} from '../../styles/layout';
 import Touchable from '../buttons/Touchable';
 import {usePresentation} from '../presentation';
-import Text from '../text/Text';
+import StyledText from '../text/StyledText';
 
 /** A choice among `options`: `{value, label}`, with optional `content` drawn instead of the label. */
 export default function SegmentedControl({
@@ -35,12 +35,12 @@ export default function SegmentedControl({
               isSelected && {backgroundColor: colors.surface},
             ]}>
             {option.content ?? (
-              <Text
+              <StyledText
                 variant="labelSmall"
                 color={isSelected ? 'text' : 'onPrimaryContainer'}
                 style={styles.label}>
                 {option.label}
-              </Text>
+              </StyledText>
             )}
           </Touchable>
         );

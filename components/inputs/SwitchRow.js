@@ -15,7 +15,7 @@ export default function SwitchRow({
   return (
     <IconRow icon={icon} label={label} hint={hint}>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         testID={testID}
         value={value}
         onValueChange={onChange}

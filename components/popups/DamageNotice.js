@@ -1,8 +1,8 @@
 import {getRecordType} from '../../data/storage/recordKeys';
 import {useStore, useStoreState} from '../../data/store/storeHooks';
 import {usePresentation} from '../presentation';
-import Popup from './Popup';
-import Text from '../text/Text';
+import Dialog from './Dialog';
+import StyledText from '../text/StyledText';
 
 const RECORD_LABEL_KEYS = {
   settings: 'settings.title',
@@ -17,7 +17,7 @@ const RECORD_LABEL_KEYS = {
 
 /** Tells the reader which kinds of stored record were found damaged. */
 export default function DamageNotice() {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const {acknowledgeDamage} = useStore();
   const damagedKeys = useStoreState((state) => state.damagedKeys);
   if (damagedKeys.length === 0) {
@@ -29,15 +29,15 @@ export default function DamageNotice() {
     ),
   );
   return (
-    <Popup
-      title={translate('storage.damagedTitle')}
-      message={translate('storage.damaged')}
+    <Dialog
+      title={getText('storage.damagedTitle')}
+      message={getText('storage.damaged')}
       onClose={acknowledgeDamage}>
       {[...labelKeys].map((labelKey) => (
-        <Text key={labelKey} variant="label">
-          {translate(labelKey)}
-        </Text>
+        <StyledText key={labelKey} variant="label">
+          {getText(labelKey)}
+        </StyledText>
       ))}
-    </Popup>
+    </Dialog>
   );
 }

@@ -13,20 +13,20 @@ import RadioRow from '../inputs/RadioRow';
 import SwitchRow from '../inputs/SwitchRow';
 import {useDispatch} from '../messages';
 import {usePresentation} from '../presentation';
-import Heading from '../text/Heading';
+import HeadingText from '../text/HeadingText';
 import {useScriptureDisplay} from '../useScriptureDisplay';
 
 /** Chooses the language paired with the scripture, and pinyin. */
 export default function ParallelTextSheet({onClose}) {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const {parallelLang, pinyinLang} = useScriptureDisplay();
   const dispatch = useDispatch();
 
   const options = [
-    {value: null, label: translate('parallel.none')},
+    {value: null, label: getText('parallel.none')},
     ...(isChinese(lang)
       ? []
-      : [{value: ORIGINAL_LANGUAGE, label: translate('parallel.original')}]),
+      : [{value: ORIGINAL_LANGUAGE, label: getText('parallel.original')}]),
     ...LANGUAGE_CODES.filter(
       (code) =>
         code !== lang && (isChinese(lang) || code !== ORIGINAL_LANGUAGE),
@@ -50,21 +50,21 @@ export default function ParallelTextSheet({onClose}) {
 
   return (
     <Sheet
-      title={translate('parallel.title')}
+      title={getText('parallel.title')}
       testID="parallelSheet"
       onClose={onClose}>
       <SwitchRow
         icon="record-voice-over"
-        label={translate('parallel.pinyin')}
+        label={getText('parallel.pinyin')}
         testID="parallelSheet.pinyin"
         value={pinyinLang !== null}
         onChange={changePinyin}
       />
       <Divider />
-      <Heading level={3} style={styles.heading}>
-        {translate('parallel.showBeside')}
-      </Heading>
-      <View role="radiogroup" aria-label={translate('parallel.showBeside')}>
+      <HeadingText level={3} style={styles.heading}>
+        {getText('parallel.showBeside')}
+      </HeadingText>
+      <View role="radiogroup" aria-label={getText('parallel.showBeside')}>
         {options.map((option) => (
           <RadioRow
             key={option.value}

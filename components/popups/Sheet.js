@@ -2,10 +2,10 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {COLUMN_STYLE, READER_MARGIN} from '../../styles/layout';
-import IconButton from '../buttons/IconButton';
+import SymbolButton from '../buttons/SymbolButton';
 import {usePresentation} from '../presentation';
 import Overlay from './Overlay';
-import Heading from '../text/Heading';
+import HeadingText from '../text/HeadingText';
 
 /** A bottom sheet. With `hasOwnHeading`, `title` labels it and the content draws the heading. */
 export default function Sheet({
@@ -15,7 +15,7 @@ export default function Sheet({
   testID,
   children,
 }) {
-  const {colors, translate} = usePresentation();
+  const {colors, getText} = usePresentation();
   const insets = useSafeAreaInsets();
   return (
     <Overlay
@@ -32,20 +32,21 @@ export default function Sheet({
       <View
         testID={testID}
         style={[styles.sheet, {backgroundColor: colors.surface}]}>
-        <IconButton
+        <SymbolButton
           icon="close"
           color="textSecondary"
-          label={translate('common.close')}
+          label={getText('common.close')}
           testID={`${testID}.close`}
           onPress={onClose}
           style={[styles.closeButton, {backgroundColor: colors.surface}]}
         />
         {!hasOwnHeading && (
-          <Heading variant="header" style={styles.title}>
+          <HeadingText variant="header" style={styles.title}>
             {title}
-          </Heading>
+          </HeadingText>
         )}
         <ScrollView
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
             {paddingBottom: insets.bottom + 20},

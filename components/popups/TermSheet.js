@@ -12,8 +12,8 @@ import Divider from '../Divider';
 import {usePresentation} from '../presentation';
 import Sheet from './Sheet';
 import ContentText from '../text/ContentText';
-import Heading from '../text/Heading';
-import Text from '../text/Text';
+import HeadingText from '../text/HeadingText';
+import StyledText from '../text/StyledText';
 
 const MAX_INLINE_ORIGINAL_LENGTH = 2;
 
@@ -24,7 +24,7 @@ export default function TermSheet({
   onSectionPress,
   onClose,
 }) {
-  const {colors, lang, translate} = usePresentation();
+  const {colors, lang, getText} = usePresentation();
   const term = getTerm(termId, lang);
   const sectionIds = getTermSectionIds(termId).filter(
     (id) => id !== currentSectionId,
@@ -45,14 +45,14 @@ export default function TermSheet({
             isInline && styles.inlineTile,
             {backgroundColor: colors.accentContainer},
           ]}>
-          <Text
+          <StyledText
             selectable
             variant="serif"
             lang={ORIGINAL_LANGUAGE}
             color="accent"
             style={isInline ? styles.largeOriginal : styles.original}>
             {term.original}
-          </Text>
+          </StyledText>
         </View>
         <View style={isInline && styles.inlineNames}>
           <ContentText
@@ -62,21 +62,21 @@ export default function TermSheet({
             aria-level={2}
             variant="title"
           />
-          <Text
+          <StyledText
             selectable
             variant="serifSmall"
             lang={DEFAULT_LANGUAGE}
             color="textSecondary">
             {term.pinyin}
             {term.sanskrit && (
-              <Text
+              <StyledText
                 variant="serifItalic"
                 lang={DEFAULT_LANGUAGE}
                 color="textSecondary">
                 {` · ${term.sanskrit}`}
-              </Text>
+              </StyledText>
             )}
-          </Text>
+          </StyledText>
         </View>
       </View>
       <ContentText
@@ -87,13 +87,13 @@ export default function TermSheet({
         style={styles.gloss}
       />
       {sectionIds.length === 0 ? (
-        <Text variant="caption" color="textSecondary">
-          {translate('term.onlyHere')}
-        </Text>
+        <StyledText variant="caption" color="textSecondary">
+          {getText('term.onlyHere')}
+        </StyledText>
       ) : (
-        <Heading level={3}>
-          {translate(currentSectionId ? 'term.alsoIn' : 'term.appearsIn')}
-        </Heading>
+        <HeadingText level={3}>
+          {getText(currentSectionId ? 'term.alsoIn' : 'term.appearsIn')}
+        </HeadingText>
       )}
       {sectionIds.map((sectionId, index) => (
         <Fragment key={sectionId}>

@@ -1,6 +1,6 @@
 import {getFieldLanguage} from '../../data/content/fillFromEnglish';
 import {usePresentation} from '../presentation';
-import Text from './Text';
+import StyledText from './StyledText';
 
 /**
  * Text from `field` of a content `record`: the field's value, or `children` taken
@@ -12,15 +12,18 @@ export default function ContentText({
   children = record[field],
   ...props
 }) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   return (
-    <Text lang={getFieldLanguage(record, field)} {...props}>
+    <StyledText lang={getFieldLanguage(record, field)} {...props}>
       {children}
       {record.fallbackFields.includes(field) && (
-        <Text variant="tag" color="accent" style={{lineHeight: undefined}}>
-          {` (${translate('common.shownInEnglish')})`}
-        </Text>
+        <StyledText
+          variant="tag"
+          color="accent"
+          style={{lineHeight: undefined}}>
+          {` (${getText('common.shownInEnglish')})`}
+        </StyledText>
       )}
-    </Text>
+    </StyledText>
   );
 }

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 
-import Text from './Text';
+import StyledText from './StyledText';
 import {ORIGINAL_LANGUAGE} from '../../logic/localization/languages';
 import {foldText} from '../../logic/search/foldText';
 
@@ -14,13 +14,13 @@ export default function TermOriginal({term}) {
     return null;
   }
   return (
-    <Text
+    <StyledText
       variant="serif"
       lang={ORIGINAL_LANGUAGE}
       color="accent"
       style={styles.original}>
       {term.original}
-    </Text>
+    </StyledText>
   );
 }
 

@@ -1,6 +1,6 @@
 import {getSection, getSectionText} from './sectionAccessors';
-import {getSortedTerms, getTerm} from './termAccessors';
-import {SECTION_IDS} from '../../logic/content/structure';
+import {getSortedTerms, getTerm, getTermReading} from './termAccessors';
+import {getParagraphKey, SECTION_IDS} from '../../logic/content/structure';
 import {stripTermLinks} from '../../logic/content/termLinks';
 import {memoize} from '../../logic/memoize';
 
@@ -18,7 +18,7 @@ export const getLibraryDocuments = memoize((lang) =>
     const renderingFields = rendering.map((paragraph, index) => ({
       text: stripTermLinks(paragraph),
       rank: 2,
-      blockKey: `rendering.${index}`,
+      blockKey: getParagraphKey('rendering', index),
     }));
     const titleField = {text: title, rank: 0, blockKey: 'title'};
     return {sectionId, fields: [titleField, ...termFields, ...renderingFields]};
@@ -48,6 +48,7 @@ export const getGlossaryDocuments = memoize((lang) =>
     term,
     fields: [
       {text: term.name, rank: 0},
+      {text: getTermReading(term) ?? '', rank: 0},
       {text: term.original, rank: 1},
       {text: term.pinyin, rank: 1},
       {text: term.pinyin.replaceAll(' ', ''), rank: 1},

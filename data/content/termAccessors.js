@@ -20,10 +20,18 @@ export function getTermSectionIds(termId) {
     .map(({id}) => id);
 }
 
+/** Returns the kana reading of a Japanese term's name, and undefined in other languages. */
+export function getTermReading({id, lang}) {
+  return lang === 'ja' ? require('./japaneseTermReadings.json')[id] : undefined;
+}
+
 /** Returns all terms in the alphabetical order of `lang`. */
 export function getSortedTerms(lang) {
+  const getSortKey = (term) => getTermReading(term) ?? term.name;
   const collator = new Intl.Collator(lang);
   return terms
     .map(({id}) => getTerm(id, lang))
-    .sort((first, second) => collator.compare(first.name, second.name));
+    .sort((first, second) =>
+      collator.compare(getSortKey(first), getSortKey(second)),
+    );
 }

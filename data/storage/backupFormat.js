@@ -1,8 +1,8 @@
 import {
   parseJson,
-  salvageList,
-  salvageSettings,
-  salvageValue,
+  filterValidEntries,
+  filterValidSettings,
+  validateValue,
 } from './parseRecord';
 import {getKeyPrefix, selectByPrefix} from './recordKeys';
 import * as validators from './recordValidators';
@@ -11,15 +11,18 @@ const BACKUP_FORMAT = 'dewlight-backup';
 const BACKUP_VERSION = 1;
 const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
 
+// Android cannot read a stored value over about 2 MB, and a character takes up to 3 bytes.
+const MAX_ENTRY_LENGTH = 600_000;
+
+const limitSize = (isValid) => (entry) =>
+  isValid(entry) && JSON.stringify(entry).length <= MAX_ENTRY_LENGTH;
+
 const LIST_VALIDATORS = {
-  bookmarks: validators.isBookmark,
-  progress: validators.isProgress,
-  readLog: validators.isReadEntry,
-  quizAttempts: validators.isQuizAttempt,
-  reflections: validators.isReflection,
-  drafts: validators.isDraft,
-  sourceChecks: validators.isSourceCheck,
-  recoveries: validators.isRecovery,
+  ...validators.LIST_VALIDATORS,
+  reflections: limitSize(validators.isReflection),
+  drafts: limitSize(validators.isDraft),
+  sourceChecks: limitSize(validators.isSourceCheck),
+  recoveries: limitSize(validators.isRecovery),
 };
 
 /** The key prefixes to load before a backup is written or merged. */
@@ -89,17 +92,17 @@ function parseEnvelope(fileText) {
 export function parseBackup(fileText) {
   const content = parseEnvelope(fileText);
   const results = [
-    ['settings', salvageSettings(content.settings, {})],
+    ['settings', filterValidSettings(content.settings, {})],
     [
       'fullTextPosition',
-      salvageValue(
+      validateValue(
         content.fullTextPosition,
         (value) => value === null || validators.isPosition(value),
       ),
     ],
     ...Object.entries(LIST_VALIDATORS).map(([field, isValid]) => [
       field,
-      salvageList(content[field], isValid),
+      filterValidEntries(content[field], isValid),
     ]),
   ];
   return {

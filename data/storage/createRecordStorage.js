@@ -1,5 +1,3 @@
-import uuid from 'react-native-uuid';
-
 import {parseRecord} from './parseRecord';
 import {getRecoveryKey} from './recordKeys';
 
@@ -20,9 +18,8 @@ export function createRecordStorage(storage, defaultSettings) {
     }
   }
 
-  /** Copies a damaged value to a recovery key, and only then replaces it with its intact part. */
-  async function repairRecord({key, rawValue, value}) {
-    const recovery = {id: uuid.v4(), key, rawValue};
+  /** Stores the `recovery` copy of a damaged value, and only then replaces it with its intact part. */
+  async function repairRecord({key, value}, recovery) {
     await writeRecords({[getRecoveryKey(recovery)]: recovery});
     await (value === undefined
       ? removeRecords([key])

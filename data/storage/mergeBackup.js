@@ -1,6 +1,5 @@
 import uuid from 'react-native-uuid';
 
-import {getReadEntryKey} from '../../logic/progress/readLog';
 import {
   getDraftKey,
   getKeyPrefix,
@@ -10,6 +9,7 @@ import {
   getSourceCheckKey,
   selectByPrefix,
 } from './recordKeys';
+import {getReadEntryKey} from '../../logic/progress/readLog';
 
 const getId = ({id}) => id;
 const getSectionId = ({sectionId}) => sectionId;
@@ -36,7 +36,9 @@ function mergeReadLog(readLog, entries) {
   const merged = appendMissing(readLog, entries, getReadEntryKey);
   // The reading cycle is derived from the order, so two histories are interleaved.
   return readLog.length > 0 && merged !== readLog
-    ? merged.sort((a, b) => Date.parse(a.readAt) - Date.parse(b.readAt))
+    ? merged.sort(
+        (first, second) => Date.parse(first.readAt) - Date.parse(second.readAt),
+      )
     : merged;
 }
 
@@ -51,14 +53,14 @@ function mergeQuizAttempts(records, attempts) {
   );
 }
 
-/** Returns the new `notes` by key. One whose id is taken by another text gets a new id. */
-function mergeNotes(records, notes, existingNotes, getKey) {
+/** Returns the new `notes` by key. One for which `isIdTaken` holds gets a new id. */
+function mergeNotes(notes, existingNotes, getKey, isIdTaken) {
   const existingContents = new Set(existingNotes.map(getNoteContent));
   const additions = {};
   for (const note of notes) {
     if (!existingContents.has(getNoteContent(note))) {
-      const isIdTaken = getKey(note) in records || getKey(note) in additions;
-      const addition = isIdTaken ? {...note, id: uuid.v4()} : note;
+      const needsNewId = isIdTaken(note) || getKey(note) in additions;
+      const addition = needsNewId ? {...note, id: uuid.v4()} : note;
       additions[getKey(addition)] = addition;
     }
   }
@@ -86,6 +88,7 @@ function mergeSettingsAndPositions(records, backup) {
 export function mergeBackup(records, backup) {
   const reflections = selectByPrefix(records, getKeyPrefix('reflection'));
   const drafts = selectByPrefix(records, getKeyPrefix('draft'));
+  const hasReflection = (note) => getReflectionKey(note) in records;
   return {
     ...indexByKey(backup.sourceChecks, getSourceCheckKey),
     ...indexByKey(backup.recoveries, getRecoveryKey),
@@ -95,12 +98,18 @@ export function mergeBackup(records, backup) {
     bookmarks: appendMissing(records.bookmarks, backup.bookmarks, getSectionId),
     readLog: mergeReadLog(records.readLog, backup.readLog),
     ...mergeQuizAttempts(records, backup.quizAttempts),
-    ...mergeNotes(records, backup.reflections, reflections, getReflectionKey),
     ...mergeNotes(
-      records,
+      backup.reflections,
+      reflections,
+      getReflectionKey,
+      hasReflection,
+    ),
+    // A draft that shared an id with a reflection here would replace that reflection when saved.
+    ...mergeNotes(
       backup.drafts,
       [...reflections, ...drafts],
       getDraftKey,
+      (draft) => hasReflection(draft) || getDraftKey(draft) in records,
     ),
   };
 }

@@ -18,7 +18,7 @@ export function parseJson(text) {
 }
 
 /** Returns the valid entries of `list` and the number of invalid ones. */
-export function salvageList(list, isValid) {
+export function filterValidEntries(list, isValid) {
   if (!Array.isArray(list)) {
     return {value: [], damagedCount: 1};
   }
@@ -26,14 +26,14 @@ export function salvageList(list, isValid) {
   return {value, damagedCount: list.length - value.length};
 }
 
-export function salvageValue(value, isValid) {
+export function validateValue(value, isValid) {
   return isValid(value)
     ? {value, damagedCount: 0}
     : {value: undefined, damagedCount: 1};
 }
 
 /** Replaces each invalid field of `settings` with the one in `fallbackSettings`. */
-export function salvageSettings(settings, fallbackSettings) {
+export function filterValidSettings(settings, fallbackSettings) {
   const validSettings = validators.pickValidSettings(settings);
   return {
     value: {...fallbackSettings, ...validSettings},
@@ -41,13 +41,6 @@ export function salvageSettings(settings, fallbackSettings) {
       validators.SETTINGS_FIELDS.length - Object.keys(validSettings).length,
   };
 }
-
-const LIST_VALIDATORS = {
-  bookmarks: validators.isBookmark,
-  progress: validators.isProgress,
-  readLog: validators.isReadEntry,
-  quizAttempts: validators.isQuizAttempt,
-};
 
 const KEYED_RECORD_TYPES = {
   fullTextPosition: {
@@ -73,11 +66,11 @@ export function parseRecord(key, rawValue, defaultSettings) {
       : {value: SCHEMA_VERSION, damagedCount: 1};
   }
   if (recordType === 'settings') {
-    return salvageSettings(value, defaultSettings);
+    return filterValidSettings(value, defaultSettings);
   }
-  if (recordType in LIST_VALIDATORS) {
-    return salvageList(value, LIST_VALIDATORS[recordType]);
+  if (recordType in validators.LIST_VALIDATORS) {
+    return filterValidEntries(value, validators.LIST_VALIDATORS[recordType]);
   }
   const {isValid, getKey} = KEYED_RECORD_TYPES[recordType];
-  return salvageValue(value, () => isValid(value) && getKey(value) === key);
+  return validateValue(value, () => isValid(value) && getKey(value) === key);
 }

@@ -1,5 +1,5 @@
 import {SECTION_COUNT} from '../../logic/content/structure';
-import {parseDate} from '../../logic/dates/storedDates';
+import {getRecordedDate, parseDate} from '../../logic/dates/storedDates';
 import {LANGUAGE_CODES} from '../../logic/localization/languages';
 import {AUDIO_RATES} from '../../logic/playback/playbackReducer';
 import {TEXT_SIZE_STEPS} from '../../logic/reading/textSize';
@@ -9,7 +9,7 @@ export const APPEARANCES = ['system', 'light', 'dark'];
 export const DAILY_MODES = ['sequential', 'calendar'];
 
 const DATE_TIME_PATTERN =
-  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T[0-2]\d:[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d)$/;
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|[+-][01]\d:[0-5]\d)$/;
 
 const isString = (value) => typeof value === 'string';
 const isBoolean = (value) => typeof value === 'boolean';
@@ -18,16 +18,19 @@ const isCount = (value) => Number.isInteger(value) && value >= 0;
 const isOffset = (value) => Number.isFinite(value) && value >= 0;
 const isText = (value) => isString(value) && !isBlank(value);
 const isDate = (value) => isString(value) && parseDate(value).isValid();
+const isExistingDay = (dateTime) =>
+  new Date(getRecordedDate(dateTime)).getUTCDate() ===
+  Number(dateTime.slice(8, 10));
 const isOneOf = (options) => (value) => options.includes(value);
 const isNullOr = (isValid) => (value) => value === null || isValid(value);
 const isSectionId = (value) =>
   Number.isInteger(value) && value >= 1 && value <= SECTION_COUNT;
 
+// The pattern is enough up to day 28, which keeps a long read log quick to validate.
 export const isDateTime = (value) =>
-  isString(value) && DATE_TIME_PATTERN.test(value);
-
-export const isObject = (value) =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
+  isString(value) &&
+  DATE_TIME_PATTERN.test(value) &&
+  (value.slice(8, 10) <= '28' || isExistingDay(value));
 
 const SETTINGS_VALIDATORS = {
   lang: isOneOf(LANGUAGE_CODES),
@@ -96,3 +99,11 @@ export const isSourceCheck = (value) =>
 
 export const isRecovery = (value) =>
   isId(value?.id) && isString(value.key) && isString(value.rawValue);
+
+/** The validator of each entry of a list record, by the name of the list. */
+export const LIST_VALIDATORS = {
+  bookmarks: isBookmark,
+  progress: isProgress,
+  readLog: isReadEntry,
+  quizAttempts: isQuizAttempt,
+};

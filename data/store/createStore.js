@@ -1,9 +1,17 @@
+import uuid from 'react-native-uuid';
+
 import {reduceRecords} from './reduceRecords';
 import {createObservable} from '../../logic/async/createObservable';
 import {createTaskQueue} from '../../logic/async/createTaskQueue';
 import {createDefaultRecords} from '../storage/createDefaultRecords';
 import {createRecordStorage} from '../storage/createRecordStorage';
-import {LAUNCH_KEYS, SCHEMA_VERSION} from '../storage/recordKeys';
+import {
+  getKeyPrefix,
+  getRecoveryKey,
+  LAUNCH_KEYS,
+  SCHEMA_VERSION,
+  selectByPrefix,
+} from '../storage/recordKeys';
 
 function diffRecords(previous, next) {
   return {
@@ -39,6 +47,23 @@ export function createStore(services) {
     setState({...getState(), ...changes});
   }
 
+  /** Returns the entry of the recovery copy, which a backup includes even if it could not be stored. */
+  async function repairRecord(result) {
+    const {key, rawValue} = result;
+    const recovery = selectByPrefix(
+      getState().records,
+      getKeyPrefix('recovery'),
+    ).find((other) => other.key === key && other.rawValue === rawValue) ?? {
+      id: uuid.v4(),
+      key,
+      rawValue,
+    };
+    await storage
+      .repairRecord(result, recovery)
+      .catch(() => writableKeys.delete(key));
+    return [getRecoveryKey(recovery), recovery];
+  }
+
   /** Reads the `keys` not read before. A damaged key is writable only once it is repaired. */
   async function loadKeys(keys) {
     const unreadKeys = keys.filter((key) => !writableKeys.has(key));
@@ -48,10 +73,9 @@ export function createStore(services) {
     const results = await storage.readRecords(unreadKeys);
     const damagedResults = results.filter((result) => result.damagedCount > 0);
     unreadKeys.forEach((key) => writableKeys.add(key));
+    const recoveryEntries = [];
     for (const result of damagedResults) {
-      await storage
-        .repairRecord(result)
-        .catch(() => writableKeys.delete(result.key));
+      recoveryEntries.push(await repairRecord(result));
     }
 
     const {records, damagedKeys} = getState();
@@ -59,7 +83,10 @@ export function createStore(services) {
       .filter(({value}) => value !== undefined)
       .map(({key, value}) => [key, value]);
     updateState({
-      records: {...records, ...Object.fromEntries(intactEntries)},
+      records: {
+        ...records,
+        ...Object.fromEntries([...intactEntries, ...recoveryEntries]),
+      },
       damagedKeys: [...damagedKeys, ...damagedResults.map(({key}) => key)],
     });
     return results.map(({key}) => key);

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
-import {getTerm} from '../../data/content/termAccessors';
 import {getElement, openSection, pressElements} from './openPreview';
+import {getTerm} from '../../data/content/termAccessors';
 
 const BACKUP_FIXTURE_PATH = path.join(
   __dirname,

@@ -1,6 +1,6 @@
-import {LANGUAGES} from '../localization/languages';
 import {PARTS} from './structure';
 import {stripTermLinks} from './termLinks';
+import {LANGUAGES} from '../localization/languages';
 
 /** Estimates the time to read a section's three parts, cases and practice. */
 export function estimateReadingMinutes(sectionText) {

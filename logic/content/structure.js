@@ -15,3 +15,8 @@ export const THEME_IDS = [
 
 /** The narrated parts of a section, in reading order. */
 export const PARTS = ['scripture', 'rendering', 'beginner'];
+
+/** Returns the key of the reader block that holds paragraph `index` of `part`. */
+export function getParagraphKey(part, index) {
+  return `${part}.${index}`;
+}

@@ -18,7 +18,7 @@ function createI18n(lang) {
 }
 
 /**
- * Returns `translate(key, values)` for `lang`. A missing key gives the English
+ * Returns `getText(key, values)` for `lang`. A missing key gives the English
  * text with the "shown in English" tag. `values.count` selects the plural form
  * and is available to the text, formatted for `lang`, as `%{number}`.
  */
@@ -34,7 +34,7 @@ export function createTranslator(lang) {
     i18n.missingBehavior = 'english';
   }
 
-  return function translate(key, values) {
+  return function getText(key, values) {
     return values?.count === undefined
       ? i18n.t(key, values)
       : i18n.t(key, {...values, number: formatNumber(values.count, lang)});

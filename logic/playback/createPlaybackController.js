@@ -1,10 +1,10 @@
-import {createObservable} from '../async/createObservable';
-import {createTaskQueue} from '../async/createTaskQueue';
 import {
   INITIAL_PLAYBACK_STATE,
   isAdvancing,
   reducePlayback,
 } from './playbackReducer';
+import {createObservable} from '../async/createObservable';
+import {createTaskQueue} from '../async/createTaskQueue';
 
 export const REWIND_INTERVAL_SEC = 10;
 
@@ -15,6 +15,7 @@ export function createPlaybackController({audioPlayer, keepAwake}) {
   );
   const enqueue = createTaskQueue();
   let audioRate = 1;
+  let playCommandCount = 0;
 
   /** Commands run one at a time, and are dropped once their queue has been replaced. */
   function sendCommand(command) {
@@ -25,6 +26,7 @@ export function createPlaybackController({audioPlayer, keepAwake}) {
   }
 
   function sendPlayCommand() {
+    playCommandCount += 1;
     sendCommand(() => (isAdvancing(getState()) ? audioPlayer.play() : null));
   }
 
@@ -48,6 +50,8 @@ export function createPlaybackController({audioPlayer, keepAwake}) {
     } else if (event.type === 'pauseRequested') {
       sendCommand(() => audioPlayer.pause());
     } else if (event.type === 'resumeRequested') {
+      // Android requests audio focus again only when the player rebuffers.
+      sendCommand(() => audioPlayer.seekTo(next.positionSec));
       sendPlayCommand();
     }
   }
@@ -74,16 +78,38 @@ export function createPlaybackController({audioPlayer, keepAwake}) {
     seekTo(getState().positionSec - REWIND_INTERVAL_SEC);
   }
 
+  /**
+   * The system pauses the player itself when headphones disconnect. Our own commands
+   * also pause it briefly, so the check runs after them, and not if a play command follows.
+   */
+  function confirmSystemPause() {
+    const sentPlayCount = playCommandCount;
+    sendCommand(async () => {
+      const isPaused =
+        isAdvancing(getState()) && (await audioPlayer.isPaused());
+      if (isPaused && playCommandCount === sentPlayCount) {
+        dispatch({type: 'pauseRequested'});
+      }
+    });
+  }
+
+  function handlePlayerEvent(event) {
+    if (event.type === 'rewindRequested') {
+      rewind();
+    } else if (event.type === 'playerPaused') {
+      confirmSystemPause();
+    } else {
+      dispatch(event);
+    }
+  }
+
   return {
     getState,
     subscribe,
     seekTo,
     rewind,
     /** Forwards player and lock-screen events. Returns the function that disconnects. */
-    connectPlayer: () =>
-      audioPlayer.subscribe((event) =>
-        event.type === 'rewindRequested' ? rewind() : dispatch(event),
-      ),
+    connectPlayer: () => audioPlayer.subscribe(handlePlayerEvent),
     /** `start` is an optional `{index, positionSec}` within `queue`. */
     playQueue: (sectionId, queue, start) =>
       dispatch({type: 'queueRequested', sectionId, queue, start}),

@@ -1,5 +1,5 @@
-import {SECTION_COUNT, SECTION_IDS} from '../content/structure';
 import {getCalendarSectionId} from './getCalendarSectionId';
+import {SECTION_COUNT, SECTION_IDS} from '../content/structure';
 
 /** Returns the lowest section not read in the current cycle through all 32. */
 function getSequentialSectionId(readLog) {

@@ -28,6 +28,14 @@ export function getSectionStates(readLog, openedSectionIds) {
   return states;
 }
 
+/** Returns whether a section is being read: opened, and not finished on or after that date. */
+export function isReadingUnfinished(lastOpenedDate, lastReadDate) {
+  return (
+    lastOpenedDate !== undefined &&
+    (lastReadDate === undefined || lastOpenedDate > lastReadDate)
+  );
+}
+
 /**
  * Returns the block offset at which a section opens. A section that was finished
  * on an earlier date and not opened since is a new reading, and opens at the top.
@@ -37,9 +45,8 @@ export function getResumeOffset(progress, readLog, todayDate) {
     return 0;
   }
   const lastReadDate = getReadDates(readLog, progress.sectionId).pop();
-  const isNewReading =
-    lastReadDate !== undefined &&
-    lastReadDate < todayDate &&
-    getRecordedDate(progress.lastOpenedAt) <= lastReadDate;
-  return isNewReading ? 0 : progress.scrollOffset;
+  const isResumed =
+    lastReadDate === todayDate ||
+    isReadingUnfinished(getRecordedDate(progress.lastOpenedAt), lastReadDate);
+  return isResumed ? progress.scrollOffset : 0;
 }

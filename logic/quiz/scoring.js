@@ -5,13 +5,15 @@ export function countCorrectAnswers(questions, answerIndexes) {
   ).length;
 }
 
+export function isBetterAttempt(attempt, other) {
+  return attempt.score / attempt.total > other.score / other.total;
+}
+
 /** Returns the attempt with the highest ratio, or null when `attempts` is empty. */
 export function getBestAttempt(attempts) {
   return attempts.reduce(
     (best, attempt) =>
-      best === null || attempt.score / attempt.total > best.score / best.total
-        ? attempt
-        : best,
+      best === null || isBetterAttempt(attempt, best) ? attempt : best,
     null,
   );
 }

@@ -103,10 +103,10 @@ export function createScrollTracker({blockCount, initialOffset}) {
     followBlock(index, {isForced, isAnimated}) {
       const top = toPixelOffset(blockHeights, index) - currentY;
       const height = blockHeights[index];
-      const spareHeight = Math.max(viewportHeight - height, 0);
+      const remainingHeight = Math.max(viewportHeight - height, 0);
       isFollowing ||= isForced || (top < viewportHeight && top + height > 0);
-      if (isMeasured() && isFollowing && (top < 0 || top > spareHeight)) {
-        const y = currentY + top - spareHeight / 4;
+      if (isMeasured() && isFollowing && (top < 0 || top > remainingHeight)) {
+        const y = currentY + top - remainingHeight / 4;
         blockOffset = toBlockOffset(blockHeights, y);
         moveTo(y, isAnimated);
       }

@@ -11,18 +11,18 @@ const CONTINUATION_PATTERN =
 
 /** Returns the length of the start of `text` that folds to `foldedLength` characters. */
 function measurePrefix(text, foldedLength) {
-  const getShortfall = (length) =>
+  const getMissingLength = (length) =>
     foldedLength - foldCharacters(text.slice(0, length)).length;
 
   let length = Math.min(foldedLength, text.length);
-  let shortfall = getShortfall(length);
-  while (shortfall < 0) {
-    length = Math.max(length + shortfall, 0);
-    shortfall = getShortfall(length);
+  let missingLength = getMissingLength(length);
+  while (missingLength < 0) {
+    length = Math.max(length + missingLength, 0);
+    missingLength = getMissingLength(length);
   }
-  while (shortfall > 0 && length < text.length) {
-    length += shortfall;
-    shortfall = getShortfall(length);
+  while (missingLength > 0 && length < text.length) {
+    length += missingLength;
+    missingLength = getMissingLength(length);
   }
   return length;
 }

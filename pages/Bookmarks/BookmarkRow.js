@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {Swipeable} from 'react-native-gesture-handler';
 
-import IconButton from '../../components/buttons/IconButton';
+import SymbolButton from '../../components/buttons/SymbolButton';
 import Icon from '../../components/Icon';
 import {usePresentation} from '../../components/presentation';
 import SectionRow from '../../components/SectionRow';
-import Text from '../../components/text/Text';
-import {formatDate} from '../../logic/dates/formatDate';
+import StyledText from '../../components/text/StyledText';
+import {formatDisplayDate} from '../../logic/dates/formatDisplayDate';
 import {getRecordedDate} from '../../logic/dates/storedDates';
 
 const SWIPE_THRESHOLD = 96;
@@ -18,10 +18,10 @@ export default function BookmarkRow({
   onPress,
   onRemove,
 }) {
-  const {colors, lang, translate} = usePresentation();
-  const removeLabel = translate('bookmarks.remove');
-  const addedText = translate('bookmarks.addedOn', {
-    date: formatDate(getRecordedDate(createdAt), lang),
+  const {colors, lang, getText} = usePresentation();
+  const removeLabel = getText('bookmarks.remove');
+  const addedText = getText('bookmarks.addedOn', {
+    date: formatDisplayDate(getRecordedDate(createdAt), lang),
   });
 
   const renderSwipeBackground = () => (
@@ -32,9 +32,9 @@ export default function BookmarkRow({
         {backgroundColor: colors.errorContainer},
       ]}>
       <Icon name="delete-outline" color="error" />
-      <Text variant="labelSmall" color="error">
+      <StyledText variant="labelSmall" color="error">
         {removeLabel}
-      </Text>
+      </StyledText>
     </View>
   );
 
@@ -54,20 +54,19 @@ export default function BookmarkRow({
           <SectionRow
             sectionId={sectionId}
             state={state}
-            details={[addedText]}
             accessibilityActions={[{name: 'remove', label: removeLabel}]}
             onAccessibilityAction={onRemove}
             testID={`bookmarks.section.${sectionId}`}
             onPress={onPress}>
-            <Text variant="caption" color="textSecondary">
+            <StyledText variant="caption" color="textSecondary">
               {addedText}
-            </Text>
+            </StyledText>
           </SectionRow>
         </View>
-        <IconButton
+        <SymbolButton
           icon="bookmark-remove"
           color="accent"
-          label={`${removeLabel}: ${translate('common.section', {sectionId})}`}
+          label={`${removeLabel}: ${getText('common.section', {sectionId})}`}
           testID={`bookmarks.remove.${sectionId}`}
           onPress={onRemove}
           style={styles.removeButton}

@@ -1,13 +1,13 @@
 import {ScrollView, StyleSheet} from 'react-native';
 
 import BookmarkRow from './BookmarkRow';
-import TextButton from '../../components/buttons/TextButton';
+import LabeledButton from '../../components/buttons/LabeledButton';
 import EmptyState from '../../components/EmptyState';
 import ListCardItem from '../../components/ListCardItem';
 import Page from '../../components/Page';
 import PageHeader from '../../components/PageHeader';
 import {usePresentation} from '../../components/presentation';
-import Text from '../../components/text/Text';
+import StyledText from '../../components/text/StyledText';
 import {useRemoveBookmark} from '../../components/useRemoveBookmark';
 import {useSectionStates} from '../../data/store/progressHooks';
 import {useRecord} from '../../data/store/storeHooks';
@@ -15,7 +15,7 @@ import {sortNewestFirst} from '../../logic/dates/storedDates';
 import {PAGE_CONTENT_STYLE} from '../../styles/layout';
 
 export default function Bookmarks({navigation}) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const bookmarks = sortNewestFirst(useRecord('bookmarks'), 'createdAt');
   const sectionStates = useSectionStates();
   const removeBookmark = useRemoveBookmark();
@@ -23,13 +23,11 @@ export default function Bookmarks({navigation}) {
   return (
     <Page
       testID="bookmarks"
-      header={<PageHeader title={translate('bookmarks.title')} />}>
+      header={<PageHeader title={getText('bookmarks.title')} />}>
       {bookmarks.length === 0 ? (
-        <EmptyState
-          icon="bookmark-border"
-          message={translate('bookmarks.empty')}>
-          <TextButton
-            label={translate('bookmarks.openLibrary')}
+        <EmptyState icon="bookmark-border" message={getText('bookmarks.empty')}>
+          <LabeledButton
+            label={getText('bookmarks.openLibrary')}
             onPress={() => navigation.replace('Library')}
           />
         </EmptyState>
@@ -52,9 +50,12 @@ export default function Bookmarks({navigation}) {
               />
             </ListCardItem>
           ))}
-          <Text variant="caption" color="textSecondary" style={styles.hint}>
-            {translate('bookmarks.swipeHint')}
-          </Text>
+          <StyledText
+            variant="caption"
+            color="textSecondary"
+            style={styles.hint}>
+            {getText('bookmarks.swipeHint')}
+          </StyledText>
         </ScrollView>
       )}
     </Page>

@@ -3,15 +3,15 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {useVerification} from './useVerification';
 import VerificationResult from './VerificationResult';
 import ButtonRow, {ROW_BUTTON_STYLE} from '../../components/buttons/ButtonRow';
-import TextButton from '../../components/buttons/TextButton';
+import LabeledButton from '../../components/buttons/LabeledButton';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import Page from '../../components/Page';
 import PageHeader from '../../components/PageHeader';
 import {usePresentation} from '../../components/presentation';
 import ContentText from '../../components/text/ContentText';
-import Heading from '../../components/text/Heading';
-import Text from '../../components/text/Text';
+import HeadingText from '../../components/text/HeadingText';
+import StyledText from '../../components/text/StyledText';
 import {getSectionText, getSource} from '../../data/content/sectionAccessors';
 import {DEFAULT_LANGUAGE} from '../../logic/localization/languages';
 import {PAGE_CONTENT_STYLE} from '../../styles/layout';
@@ -19,34 +19,37 @@ import {PAGE_CONTENT_STYLE} from '../../styles/layout';
 function Citation({source: {citation, container}}) {
   const index = citation.lastIndexOf(container);
   return (
-    <Text selectable variant="serif" lang={DEFAULT_LANGUAGE}>
+    <StyledText selectable variant="serif" lang={DEFAULT_LANGUAGE}>
       {citation.slice(0, index)}
-      <Text
+      <StyledText
         variant="serifItalic"
         lang={DEFAULT_LANGUAGE}
         style={styles.container}>
         {container}
-      </Text>
+      </StyledText>
       {citation.slice(index + container.length)}
-    </Text>
+    </StyledText>
   );
 }
 
 export default function CaseSource({navigation, route}) {
   const {sectionId, caseId} = route.params;
   const source = getSource(caseId);
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const sectionText = getSectionText(sectionId, lang);
   const {status, check, verifySource} = useVerification(source.doi);
 
   return (
     <Page
       testID="source"
-      header={<PageHeader title={translate('source.title')} />}>
+      header={<PageHeader title={getText('source.title')} />}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Text variant="overline" color="textSecondary" style={styles.context}>
-          {`${translate('common.section', {sectionId})} · ${translate('source.case')}`}
-        </Text>
+        <StyledText
+          variant="overline"
+          color="textSecondary"
+          style={styles.context}>
+          {`${getText('common.section', {sectionId})} · ${getText('source.case')}`}
+        </StyledText>
         <ContentText
           record={sectionText}
           field="cases"
@@ -57,36 +60,36 @@ export default function CaseSource({navigation, route}) {
           {sectionText.cases.find(({id}) => id === caseId).title}
         </ContentText>
         <Card style={styles.citationCard}>
-          <Heading level={3}>{translate('source.citation')}</Heading>
+          <HeadingText level={3}>{getText('source.citation')}</HeadingText>
           <Citation source={source} />
           {source.doi && (
             <>
               <Divider />
-              <Text
+              <StyledText
                 selectable
                 variant="caption"
                 lang={DEFAULT_LANGUAGE}
                 color="textSecondary">
                 {`DOI ${source.doi}`}
-              </Text>
+              </StyledText>
             </>
           )}
         </Card>
         <ButtonRow>
           {source.url && (
-            <TextButton
+            <LabeledButton
               kind="primary"
               icon="open-in-new"
-              label={translate('source.open')}
+              label={getText('source.open')}
               testID="source.open"
               onPress={() => navigation.navigate('Browser', {url: source.url})}
               style={styles.openButton}
             />
           )}
           {source.doi && (
-            <TextButton
+            <LabeledButton
               icon="verified"
-              label={translate('source.verify')}
+              label={getText('source.verify')}
               disabled={status === 'checking'}
               aria-busy={status === 'checking'}
               testID="source.verify"
@@ -96,9 +99,9 @@ export default function CaseSource({navigation, route}) {
           )}
         </ButtonRow>
         <VerificationResult status={status} check={check} />
-        <Text variant="caption" color="textSecondary">
-          {translate(source.doi ? 'source.privacy' : 'source.noDoi')}
-        </Text>
+        <StyledText variant="caption" color="textSecondary">
+          {getText(source.doi ? 'source.privacy' : 'source.noDoi')}
+        </StyledText>
       </ScrollView>
     </Page>
   );

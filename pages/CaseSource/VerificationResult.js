@@ -3,11 +3,11 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import {usePresentation} from '../../components/presentation';
-import Text from '../../components/text/Text';
+import StyledText from '../../components/text/StyledText';
 import UserText from '../../components/text/UserText';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {useTodayDate} from '../../data/store/useTodayDate';
-import {formatDate} from '../../logic/dates/formatDate';
+import {formatDisplayDate} from '../../logic/dates/formatDisplayDate';
 import {getRecordedDate} from '../../logic/dates/storedDates';
 
 const OUTCOMES = {
@@ -45,28 +45,30 @@ const OUTCOMES = {
 };
 
 function WorkRecord({check}) {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const checkedDate = getRecordedDate(check.checkedAt);
   const checkedText =
     checkedDate === useTodayDate()
-      ? translate('source.checkedToday')
-      : translate('source.checkedOn', {date: formatDate(checkedDate, lang)});
+      ? getText('source.checkedToday')
+      : getText('source.checkedOn', {
+          date: formatDisplayDate(checkedDate, lang),
+        });
   return (
     <View>
       <UserText selectable style={styles.workTitle}>
-        {check.title ?? translate('source.untitled')}
+        {check.title ?? getText('source.untitled')}
       </UserText>
-      <Text variant="caption" color="textSecondary">
+      <StyledText variant="caption" color="textSecondary">
         {[check.year, 'Crossref', checkedText].filter(Boolean).join(' · ')}
-      </Text>
+      </StyledText>
     </View>
   );
 }
 
 export default function VerificationResult({status, check}) {
-  const {colors, translate} = usePresentation();
+  const {colors, getText} = usePresentation();
   const outcome = OUTCOMES[check?.isRetracted ? 'retracted' : status];
-  const title = outcome && translate(outcome.titleKey);
+  const title = outcome && getText(outcome.titleKey);
   useAnnouncement(title);
   if (!outcome) {
     return null;
@@ -77,13 +79,18 @@ export default function VerificationResult({status, check}) {
         {outcome.icon ? (
           <Icon name={outcome.icon} size={22} color={outcome.color} />
         ) : (
-          <ActivityIndicator aria-label={title} color={colors.primary} />
+          <ActivityIndicator
+            accessibilityLabel={title}
+            color={colors.primary}
+          />
         )}
-        <Text variant="label" color={outcome.color} style={styles.title}>
+        <StyledText variant="label" color={outcome.color} style={styles.title}>
           {title}
-        </Text>
+        </StyledText>
       </View>
-      {outcome.detailKey && <Text>{translate(outcome.detailKey)}</Text>}
+      {outcome.detailKey && (
+        <StyledText>{getText(outcome.detailKey)}</StyledText>
+      )}
       {status === 'found' && <WorkRecord check={check} />}
     </Card>
   );

@@ -7,10 +7,10 @@ import {usePresentation} from '../../components/presentation';
 import {SECTION_IDS} from '../../logic/content/structure';
 
 export default function ContentsSheet({currentSectionId, onSelect, onClose}) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   return (
     <Sheet
-      title={translate('fullText.contents')}
+      title={getText('fullText.contents')}
       testID="contentsSheet"
       onClose={onClose}>
       {SECTION_IDS.map((sectionId) => (

@@ -5,8 +5,8 @@ import ContentsSheet from './ContentsSheet';
 import ScriptureList from './ScriptureList';
 import ScriptureSearch from './ScriptureSearch';
 import {useFullTextPosition} from './useFullTextPosition';
-import IconButton from '../../components/buttons/IconButton';
 import ParallelTextButton from '../../components/buttons/ParallelTextButton';
+import SymbolButton from '../../components/buttons/SymbolButton';
 import Divider from '../../components/Divider';
 import Page from '../../components/Page';
 import PageHeader from '../../components/PageHeader';
@@ -16,7 +16,7 @@ import {useScriptureDisplay} from '../../components/useScriptureDisplay';
 
 /** The scripture of all sections on one page. `route.params.query` opens it in search. */
 export default function FullText({navigation, route}) {
-  const {lang, textScale, translate} = usePresentation();
+  const {lang, textScale, getText} = usePresentation();
   const {parallelLang, pinyinLang} = useScriptureDisplay();
   const {width} = useWindowDimensions();
   const {getPosition, setPosition} = useFullTextPosition();
@@ -40,29 +40,30 @@ export default function FullText({navigation, route}) {
   }
 
   if (isSearching) {
+    const isOpenedForSearch = Boolean(route.params?.query) && jump.count === 0;
     return (
       <ScriptureSearch
         query={query}
         onQueryChange={setQuery}
         onSelect={jumpTo}
-        onClose={() => setIsSearching(false)}
+        onClose={isOpenedForSearch ? null : () => setIsSearching(false)}
       />
     );
   }
 
   const header = (
     <>
-      <PageHeader title={translate('fullText.title')}>
+      <PageHeader title={getText('fullText.title')}>
         <ParallelTextButton testID="fullText.parallel" />
-        <IconButton
+        <SymbolButton
           icon="search"
-          label={translate('fullText.search')}
+          label={getText('fullText.search')}
           testID="fullText.openSearch"
           onPress={() => setIsSearching(true)}
         />
-        <IconButton
+        <SymbolButton
           icon="format-list-numbered"
-          label={translate('fullText.contents')}
+          label={getText('fullText.contents')}
           testID="fullText.contents"
           onPress={() => setIsContentsOpen(true)}
         />

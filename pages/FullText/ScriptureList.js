@@ -1,4 +1,4 @@
-import {FlashList} from '@shopify/flash-list';
+import {LegendList} from '@legendapp/list/react-native';
 import {memo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -11,6 +11,11 @@ import {getSectionText} from '../../data/content/sectionAccessors';
 import {SECTION_IDS} from '../../logic/content/structure';
 import {memoize} from '../../logic/memoize';
 import {COLUMN_STYLE, READER_MARGIN} from '../../styles/layout';
+
+const ESTIMATED_BLOCK_HEIGHT = 180;
+
+/** A block with less than this on screen is not the one being read. */
+const MIN_VISIBLE_HEIGHT = 24;
 
 /** Lists the blocks of all sections. Block 0 of a section is its title. */
 const getBlocks = memoize((lang) =>
@@ -35,7 +40,7 @@ const ScriptureBlock = memo(function ScriptureBlock({
   onTermPress,
   onSectionPress,
 }) {
-  const {colors, translate} = usePresentation();
+  const {colors, getText} = usePresentation();
   const display = useScriptureDisplay();
   const testID = `fullText.block.${sectionId}.${blockIndex}`;
   if (blockIndex === 0) {
@@ -43,7 +48,7 @@ const ScriptureBlock = memo(function ScriptureBlock({
       <View testID={testID} style={[styles.block, styles.title]}>
         <SectionTitle sectionId={sectionId} variant="title" level={2} />
         <LinkButton
-          label={`${translate('common.section', {sectionId})} · ${translate('fullText.study')}`}
+          label={`${getText('common.section', {sectionId})} · ${getText('fullText.study')}`}
           testID={`fullText.study.${sectionId}`}
           onPress={() => onSectionPress(sectionId)}
           style={styles.studyButton}
@@ -78,52 +83,36 @@ export default function ScriptureList({
 }) {
   const {lang} = usePresentation();
   const blocks = getBlocks(lang);
-  const listRef = useRef(null);
-  const isRestoredRef = useRef(false);
   const [initialPosition] = useState(getPosition);
   const initialIndex = Math.max(
     blocks.findIndex((block) => isAtPosition(block, initialPosition)),
     0,
   );
+  const listRef = useRef(null);
+  const isLoadedRef = useRef(false);
 
-  async function restorePosition() {
-    const {height} = listRef.current.getLayout(initialIndex);
-    const viewOffset = height * (initialPosition.scrollOffset % 1);
-    if (viewOffset > 0) {
-      await listRef.current.scrollToIndex({
-        index: initialIndex,
-        viewOffset,
-        animated: false,
-      });
-    }
-    isRestoredRef.current = true;
-  }
-
-  function trackPosition({nativeEvent: {contentOffset}}) {
-    if (!isRestoredRef.current) {
-      return;
-    }
-    const y = contentOffset.y + 1;
-    const index = blocks.findIndex((_, blockIndex) => {
-      const layout = listRef.current.getLayout(blockIndex);
-      return y < layout.y + layout.height;
-    });
-    if (index >= 0) {
-      const layout = listRef.current.getLayout(index);
-      const fraction = Math.max(
-        (contentOffset.y - layout.y) / layout.height,
-        0,
-      );
-      onPositionChange({
-        sectionId: blocks[index].sectionId,
-        scrollOffset: blocks[index].blockIndex + fraction,
-      });
+  function reportPosition() {
+    const {scroll, start, positionAtIndex} = listRef.current.getState();
+    if (isLoadedRef.current && blocks[start]) {
+      const isScrolledPast =
+        positionAtIndex(start + 1) - scroll < MIN_VISIBLE_HEIGHT;
+      const {sectionId, blockIndex} =
+        blocks[isScrolledPast ? start + 1 : start];
+      onPositionChange({sectionId, scrollOffset: blockIndex});
     }
   }
 
   return (
-    <FlashList
+    <LegendList
       ref={listRef}
+      recycleItems={false}
+      estimatedItemSize={ESTIMATED_BLOCK_HEIGHT}
+      initialScrollIndex={initialIndex}
+      onLoad={() => {
+        isLoadedRef.current = true;
+      }}
+      onScroll={reportPosition}
+      style={styles.list}
       data={blocks}
       keyExtractor={({sectionId, blockIndex}) => `${sectionId}.${blockIndex}`}
       getItemType={({blockIndex}) => (blockIndex === 0 ? 'title' : 'paragraph')}
@@ -135,9 +124,6 @@ export default function ScriptureList({
           onSectionPress={onSectionPress}
         />
       )}
-      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-      onLoad={restorePosition}
-      onScroll={trackPosition}
       ListFooterComponent={<View style={styles.footer} />}
       testID="fullText.list"
     />
@@ -145,6 +131,7 @@ export default function ScriptureList({
 }
 
 const styles = StyleSheet.create({
+  list: {flex: 1},
   block: {
     ...COLUMN_STYLE,
     paddingHorizontal: READER_MARGIN,

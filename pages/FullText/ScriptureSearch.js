@@ -1,16 +1,16 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
-import TextButton from '../../components/buttons/TextButton';
 import Touchable from '../../components/buttons/Touchable';
 import {EmptyStateContent} from '../../components/EmptyState';
+import NoMatches from '../../components/NoMatches';
 import Page from '../../components/Page';
 import PageHeader from '../../components/PageHeader';
 import {usePresentation} from '../../components/presentation';
 import ResultCount from '../../components/ResultCount';
 import SearchableList from '../../components/SearchableList';
 import MatchText from '../../components/text/MatchText';
-import Text from '../../components/text/Text';
+import StyledText from '../../components/text/StyledText';
 import {useScriptureDisplay} from '../../components/useScriptureDisplay';
 import {useSearch} from '../../components/useSearch';
 import {getScriptureDocuments} from '../../data/content/searchCorpora';
@@ -24,15 +24,15 @@ export default function ScriptureSearch({
   onSelect,
   onClose,
 }) {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const {parallelLang} = useScriptureDisplay();
   const {results, matchers} = useSearch(
     getScriptureDocuments(lang, parallelLang),
     query,
   );
   const passages = matchers === null ? [] : results;
-  // Back closes the search before it closes the page.
-  usePreventRemove(true, onClose);
+  // With `onClose`, Back closes the search and not the page.
+  usePreventRemove(onClose !== null, onClose);
 
   function renderRow({document: {sectionId, paragraphIndex}, match}) {
     return (
@@ -40,12 +40,12 @@ export default function ScriptureSearch({
         testID={`scriptureSearch.result.${sectionId}.${paragraphIndex}`}
         onPress={() => onSelect({sectionId, scrollOffset: paragraphIndex + 1})}
         style={styles.row}>
-        <Text variant="caption" color="textSecondary">
-          {`${translate('common.section', {sectionId})} · ${getSectionText(sectionId, lang).title}`}
-        </Text>
-        <Text variant="serif" lang={match.field.lang}>
+        <StyledText variant="caption" color="textSecondary">
+          {`${getText('common.section', {sectionId})} · ${getSectionText(sectionId, lang).title}`}
+        </StyledText>
+        <StyledText variant="serif" lang={match.field.lang}>
           <MatchText snippet={createSnippet(match)} />
-        </Text>
+        </StyledText>
       </Touchable>
     );
   }
@@ -54,26 +54,22 @@ export default function ScriptureSearch({
     matchers === null ? (
       <EmptyStateContent
         icon="manage-search"
-        message={translate('fullText.searchHint')}
+        message={getText('fullText.searchHint')}
       />
     ) : (
-      <EmptyStateContent
-        icon="search-off"
-        message={translate('fullText.noMatches')}>
-        <TextButton
-          label={translate('common.clear')}
-          onPress={() => onQueryChange('')}
-        />
-      </EmptyStateContent>
+      <NoMatches
+        message={getText('fullText.noMatches')}
+        onClear={() => onQueryChange('')}
+      />
     );
 
   return (
     <Page
       testID="scriptureSearch"
-      header={<PageHeader isCloseable title={translate('fullText.title')} />}>
+      header={<PageHeader isCloseable title={getText('fullText.title')} />}>
       <SearchableList
         autoFocus={query === ''}
-        searchLabel={translate('fullText.search')}
+        searchLabel={getText('fullText.search')}
         query={query}
         onQueryChange={onQueryChange}
         items={passages}
@@ -84,7 +80,7 @@ export default function ScriptureSearch({
         header={
           passages.length > 0 ? (
             <ResultCount testID="scriptureSearch.count">
-              {translate('fullText.passageCount', {count: passages.length})}
+              {getText('fullText.passageCount', {count: passages.length})}
             </ResultCount>
           ) : null
         }

@@ -1,6 +1,6 @@
 import {useRef} from 'react';
 
-import {useDispatch} from '../../components/messages';
+import {useBackgroundDispatch} from '../../components/messages';
 import {fullTextPositionChanged} from '../../data/store/actions';
 import {useStore} from '../../data/store/storeHooks';
 import {useThrottledSave} from '../../data/store/useThrottledSave';
@@ -13,7 +13,7 @@ const START_POSITION = {sectionId: 1, scrollOffset: 0};
  */
 export function useFullTextPosition() {
   const store = useStore();
-  const dispatch = useDispatch();
+  const dispatch = useBackgroundDispatch();
   const throttle = useThrottledSave();
   const positionRef = useRef(
     store.getState().records.fullTextPosition ?? START_POSITION,

@@ -3,14 +3,14 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import ProgressCard from './ProgressCard';
 import TodayCard from './TodayCard';
 import BrandMark from '../../components/BrandMark';
-import IconButton from '../../components/buttons/IconButton';
+import SymbolButton from '../../components/buttons/SymbolButton';
 import Touchable from '../../components/buttons/Touchable';
 import {getCardStyle} from '../../components/Card';
 import Icon from '../../components/Icon';
 import Page from '../../components/Page';
 import {usePresentation} from '../../components/presentation';
-import Heading from '../../components/text/Heading';
-import Text from '../../components/text/Text';
+import HeadingText from '../../components/text/HeadingText';
+import StyledText from '../../components/text/StyledText';
 import {
   useSectionStates,
   useTodaySectionId,
@@ -18,19 +18,15 @@ import {
 import {useTodayDate} from '../../data/store/useTodayDate';
 import {PAGE_CONTENT_STYLE} from '../../styles/layout';
 
-const DESTINATION_ROWS = [
-  [
-    {route: 'Library', icon: 'menu-book', page: 'library'},
-    {route: 'Bookmarks', icon: 'bookmark-border', page: 'bookmarks'},
-  ],
-  [
-    {route: 'Journal', icon: 'edit-note', page: 'journal'},
-    {route: 'Glossary', icon: 'translate', page: 'glossary'},
-  ],
+const DESTINATIONS = [
+  {route: 'Library', icon: 'menu-book', page: 'library'},
+  {route: 'Bookmarks', icon: 'bookmark-border', page: 'bookmarks'},
+  {route: 'Journal', icon: 'edit-note', page: 'journal'},
+  {route: 'Glossary', icon: 'translate', page: 'glossary'},
 ];
 
 export default function Home({navigation}) {
-  const {colors, translate} = usePresentation();
+  const {colors, getText} = usePresentation();
   const todayDate = useTodayDate();
   const sectionId = useTodaySectionId(todayDate);
   const sectionStates = useSectionStates();
@@ -40,43 +36,40 @@ export default function Home({navigation}) {
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.header}>
           <BrandMark size={30} />
-          <Heading variant="title" level={1} style={styles.name}>
-            {translate('app.name')}
-          </Heading>
-          <IconButton
+          <HeadingText variant="title" level={1} style={styles.name}>
+            {getText('app.name')}
+          </HeadingText>
+          <SymbolButton
             icon="settings"
             color="textSecondary"
-            label={translate('settings.title')}
+            label={getText('settings.title')}
             testID="home.settings"
             onPress={() => navigation.navigate('Settings')}
           />
         </View>
-        <TodayCard
-          sectionId={sectionId}
-          state={sectionStates.get(sectionId)}
-          todayDate={todayDate}
-          onPress={() => navigation.navigate('SectionReader', {sectionId})}
-        />
+        <TodayCard sectionId={sectionId} todayDate={todayDate} />
         <ProgressCard sectionStates={sectionStates} todayDate={todayDate} />
-        {DESTINATION_ROWS.map((destinations) => (
-          <View key={destinations[0].route} style={styles.destinationRow}>
-            {destinations.map(({route, icon, page}) => (
+        <View style={styles.destinations}>
+          {DESTINATIONS.map(({route, icon, page}) => (
+            <View key={route} style={styles.cell}>
               <Touchable
-                key={route}
                 testID={`home.${page}`}
                 onPress={() => navigation.navigate(route)}
                 style={[styles.destination, getCardStyle(colors)]}>
                 <Icon name={icon} color="primary" />
-                <Text variant="label" style={styles.destinationLabel}>
-                  {translate(`${page}.title`)}
-                </Text>
+                <StyledText variant="label" style={styles.destinationLabel}>
+                  {getText(`${page}.title`)}
+                </StyledText>
               </Touchable>
-            ))}
-          </View>
-        ))}
-        <Text variant="caption" color="textSecondary" style={styles.disclaimer}>
-          {translate('app.disclaimer')}
-        </Text>
+            </View>
+          ))}
+        </View>
+        <StyledText
+          variant="caption"
+          color="textSecondary"
+          style={styles.disclaimer}>
+          {getText('app.disclaimer')}
+        </StyledText>
       </ScrollView>
     </Page>
   );
@@ -93,11 +86,10 @@ const styles = StyleSheet.create({
     marginTop: 4,
   },
   name: {flex: 1},
-  destinationRow: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
+  // Two columns, or one where a label needs more than half the width.
+  destinations: {flexDirection: 'row', flexWrap: 'wrap', margin: -6},
+  cell: {flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: 6},
   destination: {
-    flexGrow: 1,
-    minWidth: '47%',
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

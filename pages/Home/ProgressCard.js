@@ -4,9 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import Card from '../../components/Card';
 import {usePresentation} from '../../components/presentation';
 import Tag from '../../components/Tag';
-import Text from '../../components/text/Text';
+import StyledText from '../../components/text/StyledText';
 import {useRecord, useSetting} from '../../data/store/storeHooks';
 import {SECTION_COUNT} from '../../logic/content/structure';
+import {getRecordedDate} from '../../logic/dates/storedDates';
 import {DEFAULT_LANGUAGE} from '../../logic/localization/languages';
 import {computeStreak} from '../../logic/progress/computeStreak';
 
@@ -17,7 +18,7 @@ const SEGMENT_COLORS = {
 };
 
 function StreakTag({readLog, todayDate}) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const dayCount = useMemo(
     () =>
       computeStreak(
@@ -26,14 +27,17 @@ function StreakTag({readLog, todayDate}) {
       ),
     [readLog, todayDate],
   );
+  if (dayCount === 0 && readLog.length > 0) {
+    return null;
+  }
   return (
     <Tag
       tone="accent"
       icon={dayCount > 0 ? 'wb-sunny' : 'wb-twilight'}
       label={
         dayCount > 0
-          ? translate('home.streak', {count: dayCount})
-          : translate('home.noStreak')
+          ? getText('home.streak', {count: dayCount})
+          : getText('home.noStreak')
       }
       testID="home.streak"
     />
@@ -41,27 +45,29 @@ function StreakTag({readLog, todayDate}) {
 }
 
 export default function ProgressCard({sectionStates, todayDate}) {
-  const {colors, translate} = usePresentation();
+  const {colors, getText} = usePresentation();
   const readLog = useRecord('readLog');
   const isStreakHidden = useSetting('isStreakHidden');
   const states = [...sectionStates.values()];
   const readCount = states.filter((state) => state === 'read').length;
-  const hasReadToday = readLog.some(({readAt}) => readAt.startsWith(todayDate));
+  const hasReadToday = readLog.some(
+    ({readAt}) => getRecordedDate(readAt) === todayDate,
+  );
 
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
         <View accessible style={styles.count}>
-          <Text
+          <StyledText
             variant="title"
             lang={DEFAULT_LANGUAGE}
             testID="home.readCount"
             style={styles.figure}>
             {`${readCount}/${SECTION_COUNT}`}
-          </Text>
-          <Text color="textSecondary" style={styles.countLabel}>
-            {translate('home.sectionsRead')}
-          </Text>
+          </StyledText>
+          <StyledText color="textSecondary" style={styles.countLabel}>
+            {getText('home.sectionsRead')}
+          </StyledText>
         </View>
         {!isStreakHidden && (
           <StreakTag readLog={readLog} todayDate={todayDate} />
@@ -70,7 +76,7 @@ export default function ProgressCard({sectionStates, todayDate}) {
       <View
         accessible
         role="progressbar"
-        aria-label={translate('home.sectionsRead')}
+        aria-label={getText('home.sectionsRead')}
         aria-valuemin={0}
         aria-valuemax={SECTION_COUNT}
         aria-valuenow={readCount}
@@ -88,14 +94,14 @@ export default function ProgressCard({sectionStates, todayDate}) {
       {readCount === SECTION_COUNT && (
         <Tag
           icon="verified"
-          label={translate('home.allCompleted')}
+          label={getText('home.allCompleted')}
           style={styles.badge}
         />
       )}
       {hasReadToday && (
-        <Text variant="caption" color="textSecondary">
-          {translate('home.readToday')}
-        </Text>
+        <StyledText variant="caption" color="textSecondary">
+          {getText('home.readToday')}
+        </StyledText>
       )}
     </Card>
   );

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import Landscape from './Landscape';
@@ -5,10 +6,11 @@ import Touchable from '../../components/buttons/Touchable';
 import Icon from '../../components/Icon';
 import {usePresentation} from '../../components/presentation';
 import ContentText from '../../components/text/ContentText';
-import Text from '../../components/text/Text';
+import StyledText from '../../components/text/StyledText';
 import {getSection, getSectionText} from '../../data/content/sectionAccessors';
+import {useLatestReading} from '../../data/store/progressHooks';
 import {estimateReadingMinutes} from '../../logic/content/estimateReadingMinutes';
-import {formatDate} from '../../logic/dates/formatDate';
+import {formatDisplayDate} from '../../logic/dates/formatDisplayDate';
 import {ORIGINAL_LANGUAGE} from '../../logic/localization/languages';
 import {getLandscapePalette} from '../../styles/landscapePalettes';
 import {RADII} from '../../styles/layout';
@@ -19,47 +21,61 @@ const ACTION_LABEL_KEYS = {
   read: 'home.readAgain',
 };
 
-export default function TodayCard({sectionId, state, todayDate, onPress}) {
-  const {colors, isDark, lang, translate} = usePresentation();
+export default function TodayCard({sectionId, todayDate}) {
+  const navigation = useNavigation();
+  const {state, lastReadDate} = useLatestReading(sectionId);
+  const {colors, isDark, lang, getText} = usePresentation();
   const palette = getLandscapePalette(sectionId, isDark);
   const sectionText = getSectionText(sectionId, lang);
-  const dateText = formatDate(
+  const dateText = formatDisplayDate(
     todayDate,
     lang,
-    translate('formats.weekdayAndDate'),
+    getText('formats.weekdayAndDate'),
   );
   const details = [
-    translate('common.section', {sectionId}),
-    translate(`states.${state}`),
-    translate('home.minutes', {count: estimateReadingMinutes(sectionText)}),
+    getText('common.section', {sectionId}),
+    state === 'read' && lastReadDate !== todayDate
+      ? getText('reader.lastRead', {
+          date: formatDisplayDate(lastReadDate, lang),
+        })
+      : getText(`states.${state}`),
+    getText('home.minutes', {count: estimateReadingMinutes(sectionText)}),
   ];
+
+  function openSection() {
+    // Reading again starts at the top.
+    const blockKey = state === 'read' ? 'title' : undefined;
+    navigation.navigate('SectionReader', {sectionId, blockKey});
+  }
 
   return (
     <Touchable
       testID="home.today"
-      onPress={onPress}
+      onPress={openSection}
       style={[styles.card, {boxShadow: `0 6px 18px ${colors.shadow}`}]}>
       <View style={styles.scene}>
         <Landscape sectionId={sectionId} palette={palette} />
-        <Text variant="overline" style={[styles.date, {color: palette.ink}]}>
-          {`${translate('home.today')} · ${dateText}`}
-        </Text>
-        <Text
+        <StyledText
+          variant="overline"
+          style={[styles.date, {color: palette.skyText}]}>
+          {`${getText('home.today')} · ${dateText}`}
+        </StyledText>
+        <StyledText
           aria-hidden
           variant="serif"
           lang={ORIGINAL_LANGUAGE}
           allowFontScaling={false}
-          style={[styles.originalTitle, {color: palette.ink}]}>
+          style={[styles.originalTitle, {color: palette.skyText}]}>
           {[...getSection(sectionId).originalTitle].join('\n')}
-        </Text>
+        </StyledText>
       </View>
       <View style={[styles.body, {backgroundColor: palette.ground}]}>
-        <Text
+        <StyledText
           variant="caption"
           testID="home.todayDetails"
           style={{color: palette.onGroundSecondary}}>
           {details.join(' · ')}
-        </Text>
+        </StyledText>
         <ContentText
           record={sectionText}
           field="title"
@@ -67,11 +83,11 @@ export default function TodayCard({sectionId, state, todayDate, onPress}) {
           style={[styles.title, {color: palette.onGround}]}
         />
         <View style={[styles.action, {backgroundColor: palette.button}]}>
-          <Text
+          <StyledText
             variant="label"
             style={[styles.actionLabel, {color: palette.onButton}]}>
-            {translate(ACTION_LABEL_KEYS[state])}
-          </Text>
+            {getText(ACTION_LABEL_KEYS[state])}
+          </StyledText>
           <Icon
             name="arrow-forward"
             size={20}

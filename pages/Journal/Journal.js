@@ -6,9 +6,10 @@ import JournalRow from './JournalRow';
 import ReadingCalendar from './ReadingCalendar';
 import {useJournalDocuments} from './useJournalDocuments';
 import {useShareJournal} from './useShareJournal';
-import IconButton from '../../components/buttons/IconButton';
-import TextButton from '../../components/buttons/TextButton';
+import LabeledButton from '../../components/buttons/LabeledButton';
+import SymbolButton from '../../components/buttons/SymbolButton';
 import {EmptyStateContent} from '../../components/EmptyState';
+import NoMatches from '../../components/NoMatches';
 import Page from '../../components/Page';
 import PageHeader from '../../components/PageHeader';
 import {usePresentation} from '../../components/presentation';
@@ -23,12 +24,12 @@ import {combineNotes} from '../../logic/reflections/combineNotes';
 import {PAGE_CONTENT_STYLE} from '../../styles/layout';
 
 function JournalList({notes, todayDate}) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const [query, setQuery] = useState('');
   const {results, matchers} = useSearch(useJournalDocuments(notes), query);
   return (
     <SearchableList
-      searchLabel={translate('journal.search')}
+      searchLabel={getText('journal.search')}
       query={query}
       onQueryChange={setQuery}
       items={results}
@@ -41,20 +42,16 @@ function JournalList({notes, todayDate}) {
           {matchers === null && <ReadingCalendar todayDate={todayDate} />}
           {results.length > 0 && (
             <ResultCount testID="journal.count">
-              {translate('journal.reflectionCount', {count: results.length})}
+              {getText('journal.reflectionCount', {count: results.length})}
             </ResultCount>
           )}
         </>
       }
       emptyState={
-        <EmptyStateContent
-          icon="search-off"
-          message={translate('journal.noMatches')}>
-          <TextButton
-            label={translate('common.clear')}
-            onPress={() => setQuery('')}
-          />
-        </EmptyStateContent>
+        <NoMatches
+          message={getText('journal.noMatches')}
+          onClear={() => setQuery('')}
+        />
       }
       testID="journal"
     />
@@ -62,7 +59,7 @@ function JournalList({notes, todayDate}) {
 }
 
 export default function Journal({navigation}) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const todayDate = useTodayDate();
   const todaySectionId = useTodaySectionId(todayDate);
   const {reflections, drafts, status, retry} = useNotes({
@@ -76,11 +73,11 @@ export default function Journal({navigation}) {
   const hasNotes = status === 'ready' && notes.length > 0;
 
   const header = (
-    <PageHeader title={translate('journal.title')}>
+    <PageHeader title={getText('journal.title')}>
       {hasNotes && (
-        <IconButton
+        <SymbolButton
           icon="ios-share"
-          label={translate('journal.share')}
+          label={getText('journal.share')}
           disabled={isSharing}
           testID="journal.share"
           onPress={shareJournal}
@@ -101,9 +98,9 @@ export default function Journal({navigation}) {
               <ReadingCalendar todayDate={todayDate} />
               <EmptyStateContent
                 icon="edit-note"
-                message={translate('journal.empty')}>
-                <TextButton
-                  label={translate('journal.openToday')}
+                message={getText('journal.empty')}>
+                <LabeledButton
+                  label={getText('journal.openToday')}
                   onPress={() =>
                     navigation.navigate('SectionReader', {
                       sectionId: todaySectionId,

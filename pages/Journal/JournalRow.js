@@ -17,7 +17,7 @@ import {createSnippet, splitAtMatch} from '../../logic/search/createSnippet';
 
 function JournalRow({document: {note}, match}) {
   const navigation = useNavigation();
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const {id: noteId, sectionId, questionId} = note;
   const sectionText = getSectionText(sectionId, lang);
   return (
@@ -29,7 +29,7 @@ function JournalRow({document: {note}, match}) {
       style={styles.row}>
       <NoteDate
         note={note}
-        prefix={`${translate('common.section', {sectionId})} · ${sectionText.title}`}
+        prefix={`${getText('common.section', {sectionId})} · ${sectionText.title}`}
       />
       <ContentText
         record={sectionText}

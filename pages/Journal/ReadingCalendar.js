@@ -1,25 +1,28 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import IconButton from '../../components/buttons/IconButton';
+import SymbolButton from '../../components/buttons/SymbolButton';
 import Card from '../../components/Card';
 import {usePresentation} from '../../components/presentation';
-import Heading from '../../components/text/Heading';
-import Text from '../../components/text/Text';
+import HeadingText from '../../components/text/HeadingText';
+import StyledText from '../../components/text/StyledText';
 import {useRecord} from '../../data/store/storeHooks';
 import {createMonthWeeks, getMonthStart} from '../../logic/dates/calendarMonth';
-import {formatDate, getDateLocale} from '../../logic/dates/formatDate';
+import {
+  formatDisplayDate,
+  getDateLocale,
+} from '../../logic/dates/formatDisplayDate';
 import {getRecordedDate} from '../../logic/dates/storedDates';
 import {COMPACT_FONT_SCALE} from '../../styles/layout';
 
 function DayCell({date, isRead, isToday}) {
-  const {colors, lang, translate} = usePresentation();
+  const {colors, lang, getText} = usePresentation();
   // A screen reader stops only at the days that were read.
   const accessibilityProps = isRead
     ? {
         accessible: true,
         role: 'img',
-        'aria-label': `${formatDate(date, lang)}: ${translate('states.read')}`,
+        'aria-label': `${formatDisplayDate(date, lang)}: ${getText('states.read')}`,
       }
     : {'aria-hidden': true};
   return (
@@ -30,19 +33,19 @@ function DayCell({date, isRead, isToday}) {
         isRead && {backgroundColor: colors.primary},
         isToday && {borderColor: colors.accent},
       ]}>
-      <Text
+      <StyledText
         variant="caption"
         color={isRead ? 'onPrimary' : 'text'}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {Number(date.slice(-2))}
-      </Text>
+      </StyledText>
     </View>
   );
 }
 
 /** A month in which the days with a read section are marked. */
 export default function ReadingCalendar({todayDate}) {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const readLog = useRecord('readLog');
   const readDates = useMemo(
     () => new Set(readLog.map(({readAt}) => getRecordedDate(readAt))),
@@ -57,23 +60,30 @@ export default function ReadingCalendar({todayDate}) {
   return (
     <Card testID="journal.calendar" style={styles.card}>
       <View style={styles.header}>
-        <IconButton
+        <SymbolButton
           icon="chevron-left"
-          label={translate('journal.previousMonth')}
+          label={getText('journal.previousMonth')}
           testID="journal.previousMonth"
           onPress={() => setMonthOffset(monthOffset - 1)}
         />
         <View aria-live="polite" style={styles.labels}>
-          <Heading variant="subtitle" style={styles.centered}>
-            {formatDate(monthStart, lang, translate('formats.monthAndYear'))}
-          </Heading>
-          <Text variant="caption" color="textSecondary" style={styles.centered}>
-            {translate('journal.daysRead', {count: readCount})}
-          </Text>
+          <HeadingText variant="subtitle" style={styles.centered}>
+            {formatDisplayDate(
+              monthStart,
+              lang,
+              getText('formats.monthAndYear'),
+            )}
+          </HeadingText>
+          <StyledText
+            variant="caption"
+            color="textSecondary"
+            style={styles.centered}>
+            {getText('journal.daysRead', {count: readCount})}
+          </StyledText>
         </View>
-        <IconButton
+        <SymbolButton
           icon="chevron-right"
-          label={translate('journal.nextMonth')}
+          label={getText('journal.nextMonth')}
           disabled={monthOffset === 0}
           testID="journal.nextMonth"
           onPress={() => setMonthOffset(monthOffset + 1)}
@@ -81,14 +91,14 @@ export default function ReadingCalendar({todayDate}) {
       </View>
       <View aria-hidden style={styles.week}>
         {locale.weekdaysMin(true).map((weekday) => (
-          <Text
+          <StyledText
             key={weekday}
             variant="tag"
             color="textSecondary"
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.weekday}>
             {weekday}
-          </Text>
+          </StyledText>
         ))}
       </View>
       {weeks.map((dates, weekIndex) => (

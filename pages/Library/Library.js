@@ -2,11 +2,11 @@ import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import LibraryRow from './LibraryRow';
+import LabeledButton from '../../components/buttons/LabeledButton';
 import PillButton from '../../components/buttons/PillButton';
-import TextButton from '../../components/buttons/TextButton';
 import Card from '../../components/Card';
-import {EmptyStateContent} from '../../components/EmptyState';
 import IconRow from '../../components/IconRow';
+import NoMatches from '../../components/NoMatches';
 import Page from '../../components/Page';
 import PageHeader from '../../components/PageHeader';
 import {usePresentation} from '../../components/presentation';
@@ -22,11 +22,11 @@ import {THEME_IDS} from '../../logic/content/structure';
 import {getBestAttempt} from '../../logic/quiz/scoring';
 
 function ThemeFilters({selectedThemeIds, onChange}) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   return (
     <View
       role="group"
-      aria-label={translate('library.themeFilters')}
+      aria-label={getText('library.themeFilters')}
       style={styles.filters}>
       {THEME_IDS.map((themeId) => {
         const isSelected = selectedThemeIds.includes(themeId);
@@ -38,7 +38,7 @@ function ThemeFilters({selectedThemeIds, onChange}) {
             aria-checked={isSelected}
             kind={isSelected ? 'primary' : 'outlined'}
             icon={isSelected ? 'check' : undefined}
-            label={translate(`themes.${themeId}`)}
+            label={getText(`themes.${themeId}`)}
             testID={`library.theme.${themeId}`}
             onPress={() =>
               onChange(isSelected ? otherThemeIds : [...otherThemeIds, themeId])
@@ -51,7 +51,7 @@ function ThemeFilters({selectedThemeIds, onChange}) {
 }
 
 export default function Library({navigation}) {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const [query, setQuery] = useState('');
   const [themeIds, setThemeIds] = useState([]);
   const sectionStates = useSectionStates();
@@ -81,15 +81,15 @@ export default function Library({navigation}) {
       )}
       {isFiltered && rows.length > 0 && (
         <ResultCount testID="library.count">
-          {translate('common.sectionCount', {count: rows.length})}
+          {getText('common.sectionCount', {count: rows.length})}
         </ResultCount>
       )}
       {!isFiltered && (
         <Card tint="primaryContainer" style={styles.fullTextCard}>
           <IconRow
             icon="auto-stories"
-            label={translate('fullText.title')}
-            hint={translate('fullText.description')}
+            label={getText('fullText.title')}
+            hint={getText('fullText.description')}
             testID="library.fullText"
             onPress={() => navigation.navigate('FullText')}
           />
@@ -99,23 +99,16 @@ export default function Library({navigation}) {
   );
 
   const emptyState = (
-    <EmptyStateContent
-      icon="search-off"
-      message={translate('library.noMatches')}>
+    <NoMatches message={getText('library.noMatches')} onClear={clearFilters}>
       {matchers !== null && (
-        <TextButton
+        <LabeledButton
           kind="primary"
-          label={translate('library.searchScripture')}
+          label={getText('library.searchScripture')}
           testID="library.searchScripture"
           onPress={() => navigation.navigate('FullText', {query})}
         />
       )}
-      <TextButton
-        label={translate('common.clear')}
-        testID="library.clear"
-        onPress={clearFilters}
-      />
-    </EmptyStateContent>
+    </NoMatches>
   );
 
   function renderRow({document: {sectionId}, match}) {
@@ -134,9 +127,9 @@ export default function Library({navigation}) {
   return (
     <Page
       testID="library"
-      header={<PageHeader title={translate('library.title')} />}>
+      header={<PageHeader title={getText('library.title')} />}>
       <SearchableList
-        searchLabel={translate('library.search')}
+        searchLabel={getText('library.search')}
         query={query}
         onQueryChange={setQuery}
         items={rows}

@@ -6,19 +6,27 @@ import Icon from '../../components/Icon';
 import {usePresentation} from '../../components/presentation';
 import SectionRow from '../../components/SectionRow';
 import MatchText from '../../components/text/MatchText';
-import Text from '../../components/text/Text';
+import StyledText from '../../components/text/StyledText';
 import {createSnippet, splitAtMatch} from '../../logic/search/createSnippet';
 
 /** A section with its marks, and the search match if there is one. */
 function LibraryRow({sectionId, state, isBookmarked, bestAttempt, match}) {
   const navigation = useNavigation();
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const blockKey = match?.field.blockKey;
   const isTitleMatch = blockKey === 'title';
   const snippet = match && !isTitleMatch ? createSnippet(match) : null;
 
+  const markLabels = [
+    getText(`states.${state}`),
+    isBookmarked && getText('library.bookmarked'),
+    bestAttempt && getText('library.bestScore', bestAttempt),
+  ];
   const marks = (
-    <View style={styles.marks}>
+    <View
+      role="img"
+      aria-label={markLabels.filter(Boolean).join(', ')}
+      style={styles.marks}>
       <View style={styles.icons}>
         {isBookmarked && <Icon name="bookmark" size={20} color="accent" />}
         {state === 'read' && (
@@ -29,9 +37,9 @@ function LibraryRow({sectionId, state, isBookmarked, bestAttempt, match}) {
         )}
       </View>
       {bestAttempt && (
-        <Text variant="caption" color="textSecondary">
+        <StyledText variant="caption" color="textSecondary">
           {`${bestAttempt.score}/${bestAttempt.total}`}
-        </Text>
+        </StyledText>
       )}
     </View>
   );
@@ -44,23 +52,18 @@ function LibraryRow({sectionId, state, isBookmarked, bestAttempt, match}) {
         isTitleMatch ? <MatchText snippet={splitAtMatch(match)} /> : undefined
       }
       marks={(isBookmarked || bestAttempt || state !== 'unread') && marks}
-      details={[
-        isBookmarked && translate('library.bookmarked'),
-        bestAttempt && translate('library.bestScore', bestAttempt),
-        snippet && snippet.before + snippet.match + snippet.after,
-      ]}
       testID={`library.section.${sectionId}`}
       onPress={() =>
         navigation.navigate('SectionReader', {
           sectionId,
-          blockKey,
+          blockKey: isTitleMatch ? undefined : blockKey,
         })
       }>
       {snippet && (
-        <Text variant="serifSmall" color="textSecondary">
-          {blockKey === 'terms' && `${translate('reader.keyTerms')} · `}
+        <StyledText variant="serifSmall" color="textSecondary">
+          {blockKey === 'terms' && `${getText('reader.keyTerms')} · `}
           <MatchText snippet={snippet} />
-        </Text>
+        </StyledText>
       )}
     </SectionRow>
   );

@@ -5,12 +5,12 @@ import uuid from 'react-native-uuid';
 import QuizQuestion from './QuizQuestion';
 import QuizResult from './QuizResult';
 import ButtonRow, {ROW_BUTTON_STYLE} from '../../components/buttons/ButtonRow';
-import TextButton from '../../components/buttons/TextButton';
+import LabeledButton from '../../components/buttons/LabeledButton';
 import {useDispatch} from '../../components/messages';
 import Page from '../../components/Page';
 import PageHeader from '../../components/PageHeader';
 import {usePresentation} from '../../components/presentation';
-import Text from '../../components/text/Text';
+import StyledText from '../../components/text/StyledText';
 import {
   getQuizQuestions,
   getSectionText,
@@ -26,12 +26,12 @@ import {
 } from '../../styles/layout';
 
 function QuizProgress({index, total}) {
-  const {colors, translate} = usePresentation();
+  const {colors, getText} = usePresentation();
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={translate('quiz.progress', {index: index + 1, total})}
+      aria-label={getText('quiz.progress', {index: index + 1, total})}
       style={styles.progress}>
       {Array.from({length: total}, (_, segmentIndex) => (
         <View
@@ -45,20 +45,20 @@ function QuizProgress({index, total}) {
           ]}
         />
       ))}
-      <Text
+      <StyledText
         variant="labelSmall"
         color="textSecondary"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.progressText}>
         {`${index + 1}/${total}`}
-      </Text>
+      </StyledText>
     </View>
   );
 }
 
 export default function Quiz({navigation, route}) {
   const {sectionId} = route.params;
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const {getCurrentTime} = useServices();
   const dispatch = useDispatch();
   const [attemptId, setAttemptId] = useState(() => uuid.v4());
@@ -94,26 +94,26 @@ export default function Quiz({navigation, route}) {
   const footer = (
     <ButtonRow style={styles.footer}>
       {isFinished && (
-        <TextButton
+        <LabeledButton
           icon="replay"
-          label={translate('quiz.retry')}
+          label={getText('quiz.retry')}
           testID="quiz.retry"
           onPress={restartQuiz}
           style={ROW_BUTTON_STYLE}
         />
       )}
       {isFinished ? (
-        <TextButton
+        <LabeledButton
           kind="primary"
-          label={translate('quiz.backToSection')}
+          label={getText('quiz.backToSection')}
           testID="quiz.backToSection"
           onPress={() => navigation.goBack()}
           style={styles.mainButton}
         />
       ) : (
-        <TextButton
+        <LabeledButton
           kind="primary"
-          label={translate(index + 1 < total ? 'quiz.next' : 'quiz.seeResult')}
+          label={getText(index + 1 < total ? 'quiz.next' : 'quiz.seeResult')}
           disabled={answerIndexes.length === index}
           testID="quiz.next"
           onPress={() => setIndex(index + 1)}

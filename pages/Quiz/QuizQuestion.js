@@ -8,7 +8,7 @@ import {
   usePresentation,
 } from '../../components/presentation';
 import ContentText from '../../components/text/ContentText';
-import Text from '../../components/text/Text';
+import StyledText from '../../components/text/StyledText';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {PAGE_CONTENT_STYLE} from '../../styles/layout';
 
@@ -49,14 +49,14 @@ export default function QuizQuestion({
   answerIndex,
   onAnswer,
 }) {
-  const {colors, translate} = usePresentation();
+  const {colors, getText} = usePresentation();
   const isMotionReduced = useIsMotionReduced();
   const scrollViewRef = useRef(null);
   const {prompt, options, explanation, correctIndex} = question;
   const isAnswered = answerIndex !== undefined;
   const isCorrect = answerIndex === correctIndex;
-  const verdict = translate(isCorrect ? 'quiz.correct' : 'quiz.incorrect');
-  useAnnouncement(isAnswered ? `${verdict}. ${explanation}` : prompt);
+  const feedbackText = getText(isCorrect ? 'quiz.correct' : 'quiz.incorrect');
+  useAnnouncement(isAnswered ? `${feedbackText}. ${explanation}` : prompt);
 
   function revealFeedback({nativeEvent: {layout}}) {
     scrollViewRef.current.scrollTo({y: layout.y, animated: !isMotionReduced});
@@ -64,9 +64,9 @@ export default function QuizQuestion({
 
   return (
     <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-      <Text variant="overline" color="textSecondary">
-        {`${translate('common.section', sectionText)} · ${translate('reader.quiz')}`}
-      </Text>
+      <StyledText variant="overline" color="textSecondary">
+        {`${getText('common.section', sectionText)} · ${getText('reader.quiz')}`}
+      </StyledText>
       <ContentText
         record={sectionText}
         field="quiz"
@@ -82,9 +82,7 @@ export default function QuizQuestion({
           <Touchable
             key={optionIndex}
             aria-label={
-              state.labelKey
-                ? `${translate(state.labelKey)}: ${option}`
-                : option
+              state.labelKey ? `${getText(state.labelKey)}: ${option}` : option
             }
             disabled={isAnswered}
             testID={`quiz.option.${optionIndex}`}
@@ -116,9 +114,9 @@ export default function QuizQuestion({
           testID="quiz.feedback"
           onLayout={revealFeedback}
           style={styles.feedback}>
-          <Text variant="label" color={isCorrect ? 'primary' : 'error'}>
-            {verdict}
-          </Text>
+          <StyledText variant="label" color={isCorrect ? 'primary' : 'error'}>
+            {feedbackText}
+          </StyledText>
           <ContentText
             selectable
             record={sectionText}

@@ -6,13 +6,17 @@ import Icon from '../../components/Icon';
 import ListCardItem from '../../components/ListCardItem';
 import {usePresentation} from '../../components/presentation';
 import ContentText from '../../components/text/ContentText';
-import Heading from '../../components/text/Heading';
-import Text from '../../components/text/Text';
+import HeadingText from '../../components/text/HeadingText';
+import StyledText from '../../components/text/StyledText';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {getQuizAttemptsKey} from '../../data/storage/recordKeys';
 import {useRecord} from '../../data/store/storeHooks';
 import {DEFAULT_LANGUAGE} from '../../logic/localization/languages';
-import {countCorrectAnswers, getBestAttempt} from '../../logic/quiz/scoring';
+import {
+  countCorrectAnswers,
+  getBestAttempt,
+  isBetterAttempt,
+} from '../../logic/quiz/scoring';
 import {PAGE_CONTENT_STYLE} from '../../styles/layout';
 
 const RING_SIZE = 168;
@@ -46,14 +50,14 @@ function ScoreRing({score, total, label}) {
           )}
         </Svg>
       </View>
-      <Text
+      <StyledText
         variant="display"
         lang={DEFAULT_LANGUAGE}
         allowFontScaling={false}
         testID="quiz.score"
         style={styles.score}>
         {`${score}/${total}`}
-      </Text>
+      </StyledText>
     </View>
   );
 }
@@ -72,42 +76,42 @@ export default function QuizResult({
   answerIndexes,
   onSaveAgain,
 }) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const {sectionId} = sectionText;
   const total = questions.length;
   const score = countCorrectAnswers(questions, answerIndexes);
-  const scoreText = translate('quiz.score', {score, total});
+  const scoreText = getText('quiz.score', {score, total});
   const best = getBestAttempt(useRecord(getQuizAttemptsKey(sectionId)) ?? []);
   const hasBetterAttempt =
-    best !== null && best.score / best.total > score / total;
+    best !== null && isBetterAttempt(best, {score, total});
   const bestText = hasBetterAttempt
-    ? translate('library.bestScore', best)
-    : translate('quiz.isBest', {sectionId});
+    ? getText('library.bestScore', best)
+    : getText('quiz.isBest', {sectionId});
   useAnnouncement(scoreText);
 
   return (
     <ScrollView contentContainerStyle={PAGE_CONTENT_STYLE}>
       <View style={styles.summary}>
         <ScoreRing score={score} total={total} label={scoreText} />
-        <Heading variant="display" level={1} style={styles.centered}>
-          {translate(getTitleKey(score / total))}
-        </Heading>
-        <Text
+        <HeadingText variant="display" level={1} style={styles.centered}>
+          {getText(getTitleKey(score / total))}
+        </HeadingText>
+        <StyledText
           color={onSaveAgain ? 'error' : 'textSecondary'}
           style={styles.centered}>
-          {onSaveAgain ? translate('quiz.notSaved') : bestText}
-        </Text>
+          {onSaveAgain ? getText('quiz.notSaved') : bestText}
+        </StyledText>
         {onSaveAgain && (
           <LinkButton
             icon="save"
-            label={translate('reflection.save')}
+            label={getText('reflection.save')}
             onPress={onSaveAgain}
           />
         )}
       </View>
       {questions.map(({id, prompt, correctIndex}, index) => {
         const isCorrect = answerIndexes[index] === correctIndex;
-        const outcome = translate(
+        const outcome = getText(
           isCorrect ? 'quiz.answeredCorrectly' : 'quiz.answeredIncorrectly',
         );
         return (

@@ -12,7 +12,7 @@ import {useNotes} from '../../data/store/storeHooks';
 /** Edits the note `noteId` of a question, or a new note when there is no `noteId`. */
 export default function ReflectionEditor({route}) {
   const {sectionId, questionId, noteId} = route.params;
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const {reflections, drafts, status, retry} = useNotes({sectionId});
   const [identity] = useState(() => ({
     id: noteId ?? uuid.v4(),
@@ -23,7 +23,7 @@ export default function ReflectionEditor({route}) {
 
   if (status !== 'ready') {
     return (
-      <Page header={<PageHeader title={translate('reflection.title')} />}>
+      <Page header={<PageHeader title={getText('reflection.title')} />}>
         <ScrollView>
           <RecordsStatus status={status} onRetry={retry} />
         </ScrollView>

@@ -2,15 +2,18 @@ import {useState} from 'react';
 import {ScrollView, StyleSheet, TextInput, View} from 'react-native';
 
 import {useReflectionEditing} from './useReflectionEditing';
-import IconButton from '../../components/buttons/IconButton';
+import LinkButton from '../../components/buttons/LinkButton';
 import PillButton from '../../components/buttons/PillButton';
+import SymbolButton from '../../components/buttons/SymbolButton';
 import Icon from '../../components/Icon';
+import Placeholder from '../../components/inputs/Placeholder';
+import {useShowMessage} from '../../components/messages';
 import Page from '../../components/Page';
 import PageHeader from '../../components/PageHeader';
-import Popup from '../../components/popups/Popup';
+import Dialog from '../../components/popups/Dialog';
 import {usePresentation} from '../../components/presentation';
 import ContentText from '../../components/text/ContentText';
-import Text from '../../components/text/Text';
+import StyledText from '../../components/text/StyledText';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {
   getQuestionText,
@@ -30,13 +33,13 @@ import {
 import {getUserTextStyle} from '../../styles/typography';
 
 function StatusLine({characterCount, hasDraft}) {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const excessCount = characterCount - MAX_REFLECTION_LENGTH;
   const isOverLimit = excessCount > 0;
   const color = isOverLimit ? 'error' : 'textSecondary';
   const statusText = isOverLimit
-    ? translate('reflection.overLimit', {count: excessCount})
-    : translate(hasDraft ? 'reflection.draftKept' : 'reflection.private');
+    ? getText('reflection.overLimit', {count: excessCount})
+    : getText(hasDraft ? 'reflection.draftKept' : 'reflection.private');
   useAnnouncement(isOverLimit ? statusText : null);
   return (
     <View style={styles.statusLine}>
@@ -45,27 +48,28 @@ function StatusLine({characterCount, hasDraft}) {
         size={16}
         color={color}
       />
-      <Text
+      <StyledText
         variant="caption"
         color={color}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.statusText}>
         {statusText}
-      </Text>
-      <Text
+      </StyledText>
+      <StyledText
         variant="caption"
         color={color}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         testID="reflection.counter">
         {`${formatNumber(characterCount, lang)} / ${formatNumber(MAX_REFLECTION_LENGTH, lang)}`}
-      </Text>
+      </StyledText>
     </View>
   );
 }
 
 export default function ReflectionForm({identity, reflection, draft}) {
-  const {colors, isDark, lang, textScale, translate} = usePresentation();
+  const {colors, isDark, lang, textScale, getText} = usePresentation();
   const editing = useReflectionEditing({identity, reflection, draft});
+  const showMessage = useShowMessage();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const characterCount = countCodePoints(editing.text);
   const borderColor =
@@ -76,19 +80,28 @@ export default function ReflectionForm({identity, reflection, draft}) {
     editing.deleteReflection();
   }
 
+  function discardChanges() {
+    const editedText = editing.text;
+    editing.changeText(reflection.text);
+    showMessage({
+      text: getText('reflection.discarded'),
+      onUndo: () => editing.changeText(editedText),
+    });
+  }
+
   const header = (
-    <PageHeader title={translate('reflection.title')}>
-      <IconButton
+    <PageHeader title={getText('reflection.title')}>
+      <SymbolButton
         icon="delete-outline"
         color="textSecondary"
-        label={translate('reflection.delete')}
+        label={getText('reflection.delete')}
         disabled={!reflection && editing.text === ''}
         testID="reflection.delete"
         onPress={() => setIsConfirmingDelete(true)}
       />
       <PillButton
         kind="primary"
-        label={translate('reflection.save')}
+        label={getText('reflection.save')}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         disabled={!canSaveReflection(editing.text) || editing.isSaving}
         testID="reflection.save"
@@ -102,9 +115,12 @@ export default function ReflectionForm({identity, reflection, draft}) {
     <Page testID="reflection" header={header}>
       <View style={styles.content}>
         <ScrollView tabIndex={0} style={styles.question}>
-          <Text variant="overline" color="textSecondary" style={styles.context}>
-            {translate('common.section', identity)}
-          </Text>
+          <StyledText
+            variant="overline"
+            color="textSecondary"
+            style={styles.context}>
+            {getText('common.section', identity)}
+          </StyledText>
           <ContentText
             record={getSectionText(identity.sectionId, lang)}
             field="reflectionQuestions"
@@ -114,42 +130,61 @@ export default function ReflectionForm({identity, reflection, draft}) {
             {getQuestionText(identity, lang)}
           </ContentText>
         </ScrollView>
-        <TextInput
-          multiline
-          autoFocus={!reflection}
-          disableFullscreenUI
-          aria-label={translate('reflection.input')}
-          placeholder={translate('reflection.placeholder')}
-          placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.primary}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          testID="reflection.input"
-          value={editing.text}
-          onChangeText={editing.changeText}
-          style={[
-            styles.input,
-            getUserTextStyle(textScale),
-            {color: colors.text, backgroundColor: colors.surface, borderColor},
-          ]}
-        />
+        <View style={styles.field}>
+          <TextInput
+            multiline
+            autoFocus={!reflection}
+            disableFullscreenUI
+            aria-label={getText('reflection.input')}
+            cursorColor={colors.primary}
+            keyboardAppearance={isDark ? 'dark' : 'light'}
+            testID="reflection.input"
+            value={editing.text}
+            onChangeText={editing.changeText}
+            style={[
+              styles.input,
+              getUserTextStyle(textScale),
+              {
+                color: colors.text,
+                backgroundColor: colors.surface,
+                borderColor,
+              },
+            ]}
+          />
+          {editing.text === '' && (
+            <Placeholder
+              text={getText('reflection.placeholder')}
+              style={styles.placeholder}
+            />
+          )}
+        </View>
         <StatusLine characterCount={characterCount} hasDraft={Boolean(draft)} />
+        {reflection && editing.text !== reflection.text && (
+          <LinkButton
+            icon="undo"
+            label={getText('reflection.discard')}
+            testID="reflection.discard"
+            onPress={discardChanges}
+            style={styles.discardButton}
+          />
+        )}
       </View>
       {isConfirmingDelete && (
-        <Popup
+        <Dialog
           isDestructive
-          title={translate('reflection.deleteTitle')}
-          message={translate('reflection.deleteMessage')}
-          confirmLabel={translate('reflection.delete')}
+          title={getText('reflection.deleteTitle')}
+          message={getText('reflection.deleteMessage')}
+          confirmLabel={getText('reflection.delete')}
           onConfirm={confirmDelete}
           onClose={() => setIsConfirmingDelete(false)}
         />
       )}
       {editing.isLeaveBlocked && (
-        <Popup
+        <Dialog
           isDestructive
-          title={translate('reflection.leaveTitle')}
-          message={translate('reflection.leaveMessage')}
-          confirmLabel={translate('reflection.leave')}
+          title={getText('reflection.leaveTitle')}
+          message={getText('reflection.leaveMessage')}
+          confirmLabel={getText('reflection.leave')}
           onConfirm={editing.confirmLeave}
           onClose={editing.cancelLeave}
         />
@@ -164,9 +199,10 @@ const styles = StyleSheet.create({
   content: {...PAGE_CONTENT_STYLE, flex: 1, gap: 12, paddingBottom: 12},
   question: {flexGrow: 0, flexShrink: 1, maxHeight: '38%'},
   context: {marginBottom: 4},
+  field: {flex: 1, minHeight: 56},
+  placeholder: {paddingHorizontal: 18, paddingTop: 15},
   input: {
     flex: 1,
-    minHeight: 56,
     paddingHorizontal: 16,
     paddingTop: 12,
     paddingBottom: 12,
@@ -176,6 +212,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  discardButton: {alignSelf: 'flex-start', marginVertical: -12},
   statusLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
   statusText: {flex: 1},
 });

@@ -1,5 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
 import {useDispatch, useShowMessage} from '../../components/messages';
 import {usePresentation} from '../../components/presentation';
@@ -20,7 +20,7 @@ import {isBlank} from '../../logic/reflections/reflectionText';
  */
 export function useReflectionEditing({identity, reflection, draft}) {
   const navigation = useNavigation();
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const {getCurrentTime} = useServices();
   const dispatch = useDispatch();
   const showMessage = useShowMessage();
@@ -29,6 +29,7 @@ export function useReflectionEditing({identity, reflection, draft}) {
   const [text, setText] = useState(storedText);
   const [isLeaveBlocked, setIsLeaveBlocked] = useState(false);
   const [isClosing, setIsClosing] = useState(false);
+  const isCommittingRef = useRef(false);
 
   const createNote = (noteText) => ({
     ...identity,
@@ -55,11 +56,14 @@ export function useReflectionEditing({identity, reflection, draft}) {
     }
   }, [isClosing, navigation]);
 
-  async function closeWith(action, messageKey) {
+  async function commitAndClose(action, messageKey) {
     throttle.cancel();
+    isCommittingRef.current = true;
     if (await dispatch(action)) {
-      showMessage({text: translate(messageKey)});
+      showMessage({text: getText(messageKey)});
       setIsClosing(true);
+    } else {
+      isCommittingRef.current = false;
     }
   }
 
@@ -67,7 +71,7 @@ export function useReflectionEditing({identity, reflection, draft}) {
     const note = createNote(text);
     const createdAt = reflection?.createdAt ?? note.updatedAt;
     const isUnchanged = text === reflection?.text;
-    return closeWith(
+    return commitAndClose(
       reflectionSaved(isUnchanged ? reflection : {...note, createdAt}),
       'reflection.saved',
     );
@@ -79,11 +83,14 @@ export function useReflectionEditing({identity, reflection, draft}) {
     isLeaveBlocked,
     saveReflection,
     changeText(nextText) {
-      setText(nextText);
-      throttle.schedule(() => saveDraft(nextText));
+      // A keystroke during Save or Delete would bring the draft back.
+      if (!isCommittingRef.current) {
+        setText(nextText);
+        throttle.schedule(() => saveDraft(nextText));
+      }
     },
     deleteReflection: () =>
-      closeWith(reflectionDeleted(identity), 'reflection.deleted'),
+      commitAndClose(reflectionDeleted(identity), 'reflection.deleted'),
     cancelLeave: () => setIsLeaveBlocked(false),
     confirmLeave() {
       setIsLeaveBlocked(false);

@@ -2,23 +2,23 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import ButtonRow, {ROW_BUTTON_STYLE} from '../../components/buttons/ButtonRow';
-import TextButton from '../../components/buttons/TextButton';
+import LabeledButton from '../../components/buttons/LabeledButton';
 import Touchable from '../../components/buttons/Touchable';
 import Divider from '../../components/Divider';
 import Icon from '../../components/Icon';
 import {usePresentation} from '../../components/presentation';
 import ContentText from '../../components/text/ContentText';
-import Text from '../../components/text/Text';
+import StyledText from '../../components/text/StyledText';
 import {getSectionText} from '../../data/content/sectionAccessors';
 import {useRecord} from '../../data/store/storeHooks';
 import {useTodayDate} from '../../data/store/useTodayDate';
 import {SECTION_COUNT} from '../../logic/content/structure';
-import {formatDate} from '../../logic/dates/formatDate';
+import {formatDisplayDate} from '../../logic/dates/formatDisplayDate';
 import {getReadDates} from '../../logic/progress/readLog';
 import {PAGE_MARGIN} from '../../styles/layout';
 
 function AdjacentSectionButton({direction, sectionId, onPress}) {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const isNext = direction === 'next';
   const alignment = {textAlign: isNext ? 'right' : 'left'};
   return (
@@ -28,9 +28,9 @@ function AdjacentSectionButton({direction, sectionId, onPress}) {
       style={[styles.adjacent, isNext && styles.next]}>
       <Icon name={isNext ? 'chevron-right' : 'chevron-left'} color="primary" />
       <View style={styles.adjacentLabels}>
-        <Text variant="caption" color="textSecondary" style={alignment}>
-          {translate(`reader.${direction}`)}
-        </Text>
+        <StyledText variant="caption" color="textSecondary" style={alignment}>
+          {getText(`reader.${direction}`)}
+        </StyledText>
         <ContentText
           record={getSectionText(sectionId, lang)}
           field="title"
@@ -48,24 +48,24 @@ export default function FooterBlock({
   onSectionChange,
 }) {
   const navigation = useNavigation();
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const readDates = getReadDates(useRecord('readLog'), sectionId);
   const isReadToday = readDates.includes(useTodayDate());
 
   return (
     <View style={styles.footer}>
       <ButtonRow>
-        <TextButton
+        <LabeledButton
           icon="quiz"
-          label={translate('reader.quiz')}
+          label={getText('reader.quiz')}
           testID="reader.quiz"
           onPress={() => navigation.navigate('Quiz', {sectionId})}
           style={styles.action}
         />
-        <TextButton
+        <LabeledButton
           kind={isReadToday ? 'secondary' : 'primary'}
           icon={isReadToday ? 'check-circle' : 'check'}
-          label={translate(
+          label={getText(
             isReadToday ? 'reader.readToday' : 'reader.markAsRead',
           )}
           disabled={isReadToday}
@@ -75,11 +75,14 @@ export default function FooterBlock({
         />
       </ButtonRow>
       {readDates.length > 0 && !isReadToday && (
-        <Text variant="caption" color="textSecondary" style={styles.lastRead}>
-          {translate('reader.lastRead', {
-            date: formatDate(readDates[readDates.length - 1], lang),
+        <StyledText
+          variant="caption"
+          color="textSecondary"
+          style={styles.lastRead}>
+          {getText('reader.lastRead', {
+            date: formatDisplayDate(readDates[readDates.length - 1], lang),
           })}
-        </Text>
+        </StyledText>
       )}
       <Divider />
       <View style={styles.adjacentRow}>

@@ -6,8 +6,8 @@ import PillButton from '../../components/buttons/PillButton';
 import Divider from '../../components/Divider';
 import Icon from '../../components/Icon';
 import {usePresentation} from '../../components/presentation';
-import Heading from '../../components/text/Heading';
-import Text from '../../components/text/Text';
+import HeadingText from '../../components/text/HeadingText';
+import StyledText from '../../components/text/StyledText';
 import {getSectionAudio} from '../../data/content/audioAccessors';
 import {
   usePlaybackController,
@@ -18,21 +18,23 @@ import {isAdvancing} from '../../logic/playback/playbackReducer';
 import {READER_MARGIN} from '../../styles/layout';
 
 function PlayPartButton({audio: {sectionId, part, durationSec}}) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const controller = usePlaybackController();
   const playParts = usePlayParts(sectionId);
   const isCurrent = usePlaybackState(
     (state) => getActiveTrack(state, sectionId)?.part === part,
   );
   const isPlaying = usePlaybackState(isAdvancing) && isCurrent;
+  const durationText = formatDuration(durationSec);
+  const actionText = getText(isPlaying ? 'audio.pausePart' : 'audio.playPart', {
+    part: getText(`parts.${part}`),
+  });
   return (
     <PillButton
       kind={isCurrent ? 'primary' : 'secondary'}
       icon={isPlaying ? 'pause' : 'play-arrow'}
-      label={formatDuration(durationSec)}
-      aria-label={translate(isPlaying ? 'audio.pausePart' : 'audio.playPart', {
-        part: translate(`parts.${part}`),
-      })}
+      label={durationText}
+      aria-label={`${actionText}, ${durationText}`}
       testID={`reader.play.${part}`}
       onPress={isCurrent ? controller.togglePause : () => playParts([part])}
     />
@@ -40,7 +42,7 @@ function PlayPartButton({audio: {sectionId, part, durationSec}}) {
 }
 
 export default function PartHeaderBlock({block: {part}, sectionId}) {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const audio = getSectionAudio(sectionId, lang).find(
     (record) => record.part === part,
   );
@@ -49,16 +51,16 @@ export default function PartHeaderBlock({block: {part}, sectionId}) {
       {part !== 'scripture' && <Divider style={styles.divider} />}
       <View style={styles.row}>
         <View style={styles.labels}>
-          <Heading color="primary">{translate(`parts.${part}`)}</Heading>
+          <HeadingText color="primary">{getText(`parts.${part}`)}</HeadingText>
           {!audio && (
             <View style={styles.note}>
               <Icon name="volume-off" size={14} color="textSecondary" />
-              <Text
+              <StyledText
                 variant="caption"
                 color="textSecondary"
                 style={styles.noteText}>
-                {translate('audio.unavailable')}
-              </Text>
+                {getText('audio.unavailable')}
+              </StyledText>
             </View>
           )}
         </View>

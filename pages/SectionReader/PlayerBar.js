@@ -1,13 +1,13 @@
 import Slider from '@react-native-community/slider';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {getActiveTrack} from './useSectionPlayback';
-import IconButton from '../../components/buttons/IconButton';
+import SymbolButton from '../../components/buttons/SymbolButton';
 import Touchable from '../../components/buttons/Touchable';
 import {useDispatch} from '../../components/messages';
 import {usePresentation} from '../../components/presentation';
-import Text from '../../components/text/Text';
+import StyledText from '../../components/text/StyledText';
 import {settingsChanged} from '../../data/store/actions';
 import {
   usePlaybackController,
@@ -24,7 +24,7 @@ import {
 } from '../../styles/layout';
 
 function RateButton() {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const audioRate = useSetting('audioRate');
   const dispatch = useDispatch();
   const nextRate =
@@ -32,33 +32,50 @@ function RateButton() {
   const rateText = formatAudioRate(audioRate, lang);
   return (
     <Touchable
-      aria-label={`${translate('settings.audioRate')}: ${rateText}`}
+      aria-label={`${getText('settings.audioRate')}: ${rateText}`}
       testID="player.rate"
       onPress={() => dispatch(settingsChanged({audioRate: nextRate}))}
       style={styles.rateButton}>
-      <Text variant="labelSmall" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <StyledText
+        variant="labelSmall"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {rateText}
-      </Text>
+      </StyledText>
     </Touchable>
   );
 }
 
 function PlayerControls() {
-  const {colors, translate} = usePresentation();
+  const {colors, getText} = usePresentation();
   const controller = usePlaybackController();
   const state = usePlaybackState((playbackState) => playbackState);
   const [draggedSec, setDraggedSec] = useState(null);
+  const isDraggingRef = useRef(false);
   const {queue, index} = state;
   const {part, durationSec} = queue[index];
   const positionSec = Math.min(draggedSec ?? state.positionSec, durationSec);
   const isPlaying = isAdvancing(state);
   const timeText = `${formatDuration(positionSec)} / ${formatDuration(durationSec)}`;
-  const queueText = translate('audio.queuePosition', {
+  const queueText = getText('audio.queuePosition', {
     index: index + 1,
     total: queue.length,
   });
 
+  function startSeek() {
+    isDraggingRef.current = true;
+  }
+
+  // A screen reader changes the value without starting a drag.
+  function changeSeek(value) {
+    if (isDraggingRef.current) {
+      setDraggedSec(value);
+    } else {
+      controller.seekTo(value);
+    }
+  }
+
   function finishSeek(value) {
+    isDraggingRef.current = false;
     controller.seekTo(value);
     setDraggedSec(null);
   }
@@ -75,7 +92,8 @@ function PlayerControls() {
       ]}>
       <View style={styles.row}>
         <Slider
-          accessibilityLabel={translate('audio.position')}
+          accessibilityLabel={getText('audio.position')}
+          accessibilityValue={{text: timeText}}
           aria-valuemin={0}
           aria-valuemax={durationSec}
           aria-valuenow={Math.floor(positionSec)}
@@ -87,59 +105,57 @@ function PlayerControls() {
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.outline}
           thumbTintColor={colors.primary}
-          onSlidingStart={setDraggedSec}
-          onValueChange={(value) =>
-            setDraggedSec((current) => (current === null ? null : value))
-          }
+          onSlidingStart={startSeek}
+          onValueChange={changeSeek}
           onSlidingComplete={finishSeek}
           style={styles.slider}
         />
-        <IconButton
+        <SymbolButton
           icon="close"
           size={20}
           color="textSecondary"
-          label={translate('audio.stop')}
+          label={getText('audio.stop')}
           testID="player.stop"
           onPress={controller.stop}
         />
       </View>
       <View style={styles.row}>
         <View style={styles.labels}>
-          <Text
+          <StyledText
             variant="labelSmall"
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             testID="player.part">
-            {translate(`parts.${part}`)}
-          </Text>
-          <Text
+            {getText(`parts.${part}`)}
+          </StyledText>
+          <StyledText
             variant="caption"
             color="textSecondary"
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             testID="player.time"
             style={styles.time}>
             {queue.length > 1 ? `${queueText} · ${timeText}` : timeText}
-          </Text>
+          </StyledText>
         </View>
         <RateButton />
-        <IconButton
+        <SymbolButton
           icon="replay-10"
-          label={translate('audio.rewind')}
+          label={getText('audio.rewind')}
           testID="player.rewind"
           onPress={controller.rewind}
         />
-        <IconButton
+        <SymbolButton
           icon={isPlaying ? 'pause' : 'play-arrow'}
           size={28}
           color="onPrimary"
-          label={translate(isPlaying ? 'audio.pause' : 'audio.resume')}
+          label={getText(isPlaying ? 'audio.pause' : 'audio.resume')}
           aria-busy={state.status === 'loading'}
           testID="player.toggle"
           onPress={controller.togglePause}
           style={[styles.toggleButton, {backgroundColor: colors.primary}]}
         />
-        <IconButton
+        <SymbolButton
           icon="skip-next"
-          label={translate('audio.nextPart')}
+          label={getText('audio.nextPart')}
           disabled={index === queue.length - 1}
           testID="player.next"
           onPress={controller.skipToNext}

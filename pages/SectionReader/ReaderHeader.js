@@ -3,13 +3,13 @@ import {StyleSheet} from 'react-native';
 import uuid from 'react-native-uuid';
 
 import {getActiveTrack, usePlayParts} from './useSectionPlayback';
-import IconButton from '../../components/buttons/IconButton';
 import PillButton from '../../components/buttons/PillButton';
+import SymbolButton from '../../components/buttons/SymbolButton';
 import {useDispatch} from '../../components/messages';
 import PageHeader from '../../components/PageHeader';
 import {usePresentation} from '../../components/presentation';
 import ProgressLine from '../../components/ProgressLine';
-import Text from '../../components/text/Text';
+import StyledText from '../../components/text/StyledText';
 import {useRemoveBookmark} from '../../components/useRemoveBookmark';
 import {getSectionAudio} from '../../data/content/audioAccessors';
 import {bookmarkAdded} from '../../data/store/actions';
@@ -25,7 +25,7 @@ import {isAdvancing} from '../../logic/playback/playbackReducer';
 import {COMPACT_FONT_SCALE} from '../../styles/layout';
 
 function PlayAllButton({sectionId}) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const controller = usePlaybackController();
   const playParts = usePlayParts(sectionId);
   const isQueued = usePlaybackState(
@@ -39,7 +39,7 @@ function PlayAllButton({sectionId}) {
     <PillButton
       kind="primary"
       icon={isPlaying ? 'pause' : 'play-arrow'}
-      label={translate(isQueued ? queuedLabelKey : 'audio.playAll')}
+      label={getText(isQueued ? queuedLabelKey : 'audio.playAll')}
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       testID="reader.playAll"
       onPress={isQueued ? controller.togglePause : () => playParts(PARTS)}
@@ -49,7 +49,7 @@ function PlayAllButton({sectionId}) {
 }
 
 function BookmarkButton({sectionId}) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const {getCurrentTime} = useServices();
   const dispatch = useDispatch();
   const removeBookmark = useRemoveBookmark();
@@ -68,12 +68,12 @@ function BookmarkButton({sectionId}) {
   }
 
   return (
-    <IconButton
+    <SymbolButton
       role="checkbox"
       aria-checked={Boolean(bookmark)}
       icon={bookmark ? 'bookmark' : 'bookmark-border'}
       color={bookmark ? 'accent' : 'text'}
-      label={translate('reader.bookmark')}
+      label={getText('reader.bookmark')}
       testID="reader.bookmark"
       onPress={bookmark ? () => removeBookmark(bookmark) : addBookmark}
     />
@@ -82,25 +82,25 @@ function BookmarkButton({sectionId}) {
 
 export default function ReaderHeader({sectionId, scrollFraction}) {
   const navigation = useNavigation();
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   return (
     <>
       <PageHeader>
-        <Text
+        <StyledText
           variant="labelSmall"
           color="textSecondary"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          accessibilityLabel={translate('common.section', {sectionId})}
+          accessibilityLabel={getText('common.section', {sectionId})}
           testID="reader.number"
           style={styles.number}>
           {`${sectionId}/${SECTION_COUNT}`}
-        </Text>
+        </StyledText>
         {getSectionAudio(sectionId, lang).length > 0 && (
           <PlayAllButton sectionId={sectionId} />
         )}
-        <IconButton
+        <SymbolButton
           icon="text-fields"
-          label={translate('reader.textSize')}
+          label={getText('reader.textSize')}
           testID="reader.textSize"
           onPress={() => navigation.navigate('Settings')}
         />

@@ -19,7 +19,7 @@ import {RADII} from '../../styles/layout';
 
 function QuestionCard({sectionText, question, notes}) {
   const navigation = useNavigation();
-  const {colors, translate} = usePresentation();
+  const {colors, getText} = usePresentation();
   const {sectionId} = sectionText;
   const openEditor = (noteId) =>
     navigation.navigate('ReflectionEditor', {
@@ -49,7 +49,7 @@ function QuestionCard({sectionText, question, notes}) {
       ))}
       <LinkButton
         icon="edit"
-        label={translate(
+        label={getText(
           notes.some(({isSaved}) => isSaved)
             ? 'reader.writeAnother'
             : 'reader.writeReflection',
@@ -63,7 +63,7 @@ function QuestionCard({sectionText, question, notes}) {
 }
 
 export default function ReflectionsBlock({sectionId}) {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const {reflections, drafts, status, retry} = useNotes({
     sectionId,
     isLive: useIsFocused(),
@@ -75,7 +75,7 @@ export default function ReflectionsBlock({sectionId}) {
   const sectionText = getSectionText(sectionId, lang);
 
   return (
-    <StudyBlock title={translate('reader.reflection')}>
+    <StudyBlock title={getText('reader.reflection')}>
       {status === 'failed' && <RecordsStatus status={status} onRetry={retry} />}
       {sectionText.reflectionQuestions.map((question) => (
         <QuestionCard

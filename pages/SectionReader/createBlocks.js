@@ -1,8 +1,4 @@
-import {PARTS} from '../../logic/content/structure';
-
-export function getParagraphKey(part, index) {
-  return `${part}.${index}`;
-}
+import {getParagraphKey, PARTS} from '../../logic/content/structure';
 
 /** Lists the blocks of the reader page. Every language gives the same list. */
 export function createBlocks(sectionText) {

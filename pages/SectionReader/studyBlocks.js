@@ -8,9 +8,9 @@ import Divider from '../../components/Divider';
 import Icon from '../../components/Icon';
 import {usePresentation} from '../../components/presentation';
 import ContentText from '../../components/text/ContentText';
-import Heading from '../../components/text/Heading';
+import HeadingText from '../../components/text/HeadingText';
+import StyledText from '../../components/text/StyledText';
 import TermOriginal from '../../components/text/TermOriginal';
-import Text from '../../components/text/Text';
 import {
   getSection,
   getSectionText,
@@ -25,9 +25,9 @@ export function StudyBlock({title, children}) {
   return (
     <View style={styles.block}>
       {title && (
-        <Heading color="primary" style={styles.heading}>
+        <HeadingText color="primary" style={styles.heading}>
           {title}
-        </Heading>
+        </HeadingText>
       )}
       {children}
     </View>
@@ -35,17 +35,16 @@ export function StudyBlock({title, children}) {
 }
 
 export function TermsBlock({sectionId, onTermPress}) {
-  const {colors, lang, translate} = usePresentation();
+  const {colors, lang, getText} = usePresentation();
   const terms = getSection(sectionId).termIds.map((id) => getTerm(id, lang));
   return (
     <>
       <Divider style={styles.divider} />
-      <StudyBlock title={translate('reader.keyTerms')}>
+      <StudyBlock title={getText('reader.keyTerms')}>
         <View style={styles.terms}>
           {terms.map((term) => (
             <Touchable
               key={term.id}
-              aria-label={term.name}
               testID={`reader.term.${term.id}`}
               onPress={() => onTermPress(term.id)}
               style={[
@@ -69,12 +68,12 @@ export function TermsBlock({sectionId, onTermPress}) {
 
 export function CaseBlock({block: {caseId, index}, sectionId}) {
   const navigation = useNavigation();
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const sectionText = getSectionText(sectionId, lang);
   const {title, summary} = sectionText.cases[index];
   const source = getSource(caseId);
   return (
-    <StudyBlock title={index === 0 && translate('reader.cases')}>
+    <StudyBlock title={index === 0 && getText('reader.cases')}>
       <Card style={styles.caseCard}>
         <ContentText
           record={sectionText}
@@ -92,17 +91,17 @@ export function CaseBlock({block: {caseId, index}, sectionId}) {
           {summary}
         </ContentText>
         <View style={styles.caseFooter}>
-          <Text
+          <StyledText
             variant="caption"
             lang={DEFAULT_LANGUAGE}
             color="textSecondary"
             style={styles.shrinking}>
             {source.shortCitation}
-          </Text>
+          </StyledText>
           <PillButton
             icon="fact-check"
-            label={translate('reader.source')}
-            aria-label={`${translate('reader.source')}: ${title}`}
+            label={getText('reader.source')}
+            aria-label={`${getText('reader.source')}: ${title}`}
             testID={`reader.source.${caseId}`}
             onPress={() =>
               navigation.navigate('CaseSource', {sectionId, caseId})
@@ -115,15 +114,15 @@ export function CaseBlock({block: {caseId, index}, sectionId}) {
 }
 
 export function PracticeBlock({sectionId}) {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   return (
     <StudyBlock>
       <Card tint="accentContainer" style={styles.practiceCard}>
         <View style={styles.practiceHeading}>
           <Icon name="spa" size={20} color="accent" />
-          <Heading color="accent" style={styles.shrinking}>
-            {translate('reader.practice')}
-          </Heading>
+          <HeadingText color="accent" style={styles.shrinking}>
+            {getText('reader.practice')}
+          </HeadingText>
         </View>
         <ContentText
           selectable

@@ -10,7 +10,7 @@ import {hasReadEntry} from '../../logic/progress/readLog';
 
 /** Returns `markAsRead`, and `markOnScrollEnd`, which acts only if this visit has not marked yet. */
 export function useMarkAsRead(sectionId) {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const {getCurrentTime} = useServices();
   const store = useStore();
   const dispatch = useDispatch();
@@ -25,11 +25,11 @@ export function useMarkAsRead(sectionId) {
     }
     if (await dispatch(sectionRead(entry))) {
       showMessage({
-        text: translate('reader.markedAsRead'),
+        text: getText('reader.markedAsRead'),
         onUndo: () => dispatch(sectionReadUndone(entry)),
       });
     }
-  }, [sectionId, getCurrentTime, store, dispatch, showMessage, translate]);
+  }, [sectionId, getCurrentTime, store, dispatch, showMessage, getText]);
 
   const markOnScrollEnd = useCallback(() => {
     if (!hasMarkedRef.current) {

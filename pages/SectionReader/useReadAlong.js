@@ -1,9 +1,9 @@
 import {useEffect} from 'react';
 
-import {getParagraphKey} from './createBlocks';
 import {getActiveTrack} from './useSectionPlayback';
 import {useIsMotionReduced} from '../../components/presentation';
 import {usePlaybackController} from '../../data/store/playbackContext';
+import {getParagraphKey} from '../../logic/content/structure';
 import {getSpokenParagraphIndex} from '../../logic/playback/playbackReducer';
 
 /** Returns the key of the block being spoken in `sectionId`, or null. */

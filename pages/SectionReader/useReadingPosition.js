@@ -1,13 +1,13 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useMemo, useState} from 'react';
 import {Animated} from 'react-native';
 
-import {useDispatch} from '../../components/messages';
+import {useBackgroundDispatch} from '../../components/messages';
 import {sectionPositionChanged} from '../../data/store/actions';
 import {useServices} from '../../data/store/servicesContext';
 import {useStore} from '../../data/store/storeHooks';
 import {useThrottledSave} from '../../data/store/useThrottledSave';
-import {toLocalDate, toStoredDateTime} from '../../logic/dates/storedDates';
+import {getRecordedDate, toStoredDateTime} from '../../logic/dates/storedDates';
 import {getResumeOffset} from '../../logic/progress/readLog';
 import {createScrollTracker} from '../../logic/reading/createScrollTracker';
 
@@ -22,9 +22,10 @@ export function useReadingPosition({
   onScrollEnd,
 }) {
   const store = useStore();
-  const dispatch = useDispatch();
+  const dispatch = useBackgroundDispatch();
   const {getCurrentTime} = useServices();
   const throttle = useThrottledSave();
+  const [openedAt] = useState(() => toStoredDateTime(getCurrentTime()));
   const [scrollFraction] = useState(() => new Animated.Value(0));
 
   const [tracker] = useState(() => {
@@ -33,7 +34,7 @@ export function useReadingPosition({
     const resumeOffset = getResumeOffset(
       progress.find((entry) => entry.sectionId === sectionId),
       readLog,
-      toLocalDate(getCurrentTime()),
+      getRecordedDate(openedAt),
     );
     return createScrollTracker({
       blockCount: blocks.length,
@@ -47,19 +48,18 @@ export function useReadingPosition({
         sectionPositionChanged({
           sectionId,
           scrollOffset: tracker.getBlockOffset(),
-          lastOpenedAt: toStoredDateTime(getCurrentTime()),
+          lastOpenedAt: openedAt,
         }),
       ),
-    [dispatch, sectionId, tracker, getCurrentTime],
+    [dispatch, sectionId, tracker, openedAt],
   );
 
   // The first save is what moves the section from unread to started.
-  useFocusEffect(
-    useCallback(() => {
-      savePosition();
-      return throttle.flush;
-    }, [savePosition, throttle]),
-  );
+  const saveOpening = useEffectEvent(savePosition);
+  useEffect(() => {
+    saveOpening();
+  }, []);
+  useFocusEffect(useCallback(() => throttle.flush, [throttle]));
 
   return useMemo(() => {
     function handleScroll({nativeEvent}) {

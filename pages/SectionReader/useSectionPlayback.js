@@ -21,13 +21,15 @@ export function getActiveTrack(state, sectionId) {
     : null;
 }
 
-/** Pauses when the reader leaves the section, and reports tracks that fail. */
+/** Pauses under another screen, stops when the section closes, and reports tracks that fail. */
 export function useSectionPlayback() {
   const controller = usePlaybackController();
   const showMessage = useShowMessage();
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
 
   useFocusEffect(useCallback(() => controller.pause, [controller]));
+  // Without the player bar, the lock screen must not be able to resume.
+  useEffect(() => controller.stop, [controller]);
 
   useEffect(() => {
     let reportedCount = controller.getState().errorCount;
@@ -35,16 +37,16 @@ export function useSectionPlayback() {
       const {errorCount} = controller.getState();
       if (errorCount > reportedCount) {
         reportedCount = errorCount;
-        showMessage({text: translate('audio.failed'), isError: true});
+        showMessage({text: getText('audio.failed'), isError: true});
       }
     });
-  }, [controller, showMessage, translate]);
+  }, [controller, showMessage, getText]);
 }
 
 /** Returns `playParts(parts, start)`, which replaces the queue. `start` is `{index, positionSec}`. */
 export function usePlayParts(sectionId) {
   const controller = usePlaybackController();
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   return function playParts(parts, start) {
     const {title} = getSectionText(sectionId, lang);
     const tracks = getSectionAudio(sectionId, lang)
@@ -52,8 +54,8 @@ export function usePlayParts(sectionId) {
       .map((record) => ({
         ...record,
         asset: getAudioAsset(record.file),
-        title: `${title} · ${translate(`parts.${record.part}`)}`,
-        artist: translate('app.sutraTitle'),
+        title: `${title} · ${getText(`parts.${record.part}`)}`,
+        artist: getText('app.sutraTitle'),
       }));
     controller.playQueue(sectionId, tracks, start);
   };

@@ -6,12 +6,12 @@ import ImportBackupRow from './ImportBackupRow';
 import SettingsGroup from './SettingsGroup';
 import IconRow from '../../components/IconRow';
 import {useDispatch, useShowMessage} from '../../components/messages';
-import Popup from '../../components/popups/Popup';
+import Dialog from '../../components/popups/Dialog';
 import {usePresentation} from '../../components/presentation';
 import {progressReset} from '../../data/store/actions';
 
 function ResetProgressRow() {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const [isConfirming, setIsConfirming] = useState(false);
   const dispatch = useDispatch();
   const showMessage = useShowMessage();
@@ -19,7 +19,7 @@ function ResetProgressRow() {
   async function resetProgress() {
     setIsConfirming(false);
     if (await dispatch(progressReset())) {
-      showMessage({text: translate('settings.resetDone')});
+      showMessage({text: getText('settings.resetDone')});
     }
   }
 
@@ -28,16 +28,16 @@ function ResetProgressRow() {
       <IconRow
         isDestructive
         icon="restart-alt"
-        label={translate('settings.reset')}
+        label={getText('settings.reset')}
         testID="settings.reset"
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Popup
+        <Dialog
           isDestructive
-          title={translate('settings.resetTitle')}
-          message={translate('settings.resetMessage')}
-          confirmLabel={translate('settings.resetConfirm')}
+          title={getText('settings.resetTitle')}
+          message={getText('settings.resetMessage')}
+          confirmLabel={getText('settings.resetConfirm')}
           onConfirm={resetProgress}
           onClose={() => setIsConfirming(false)}
         />
@@ -48,10 +48,10 @@ function ResetProgressRow() {
 
 export default function DataSettings() {
   const navigation = useNavigation();
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   return (
     <>
-      <SettingsGroup title={translate('settings.dataGroup')}>
+      <SettingsGroup title={getText('settings.dataGroup')}>
         <ExportBackupRow />
         <ImportBackupRow />
         <ResetProgressRow />
@@ -59,7 +59,7 @@ export default function DataSettings() {
       <SettingsGroup>
         <IconRow
           icon="info-outline"
-          label={translate('about.title')}
+          label={getText('about.title')}
           testID="settings.about"
           onPress={() => navigation.navigate('About')}
         />

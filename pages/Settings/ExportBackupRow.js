@@ -11,7 +11,7 @@ import {useStore} from '../../data/store/storeHooks';
 import {getRecordedDate, toStoredDateTime} from '../../logic/dates/storedDates';
 
 export default function ExportBackupRow() {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const {fileTransfer, getCurrentTime} = useServices();
   const store = useStore();
   const showMessage = useShowMessage();
@@ -27,15 +27,15 @@ export default function ExportBackupRow() {
         text: JSON.stringify(backup, null, 2),
       });
     } catch {
-      showMessage({text: translate('backup.exportFailed'), isError: true});
+      showMessage({text: getText('backup.exportFailed'), isError: true});
     }
   });
 
   return (
     <IconRow
       icon="file-upload"
-      label={translate('backup.export')}
-      hint={translate('backup.exportHint')}
+      label={getText('backup.export')}
+      hint={getText('backup.exportHint')}
       disabled={isExporting}
       aria-busy={isExporting}
       testID="settings.exportBackup"

@@ -4,9 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import Card from '../../components/Card';
 import IconRow from '../../components/IconRow';
 import {useDispatch, useShowMessage} from '../../components/messages';
-import Popup from '../../components/popups/Popup';
+import Dialog from '../../components/popups/Dialog';
 import {usePresentation} from '../../components/presentation';
-import Text from '../../components/text/Text';
+import StyledText from '../../components/text/StyledText';
 import {useExclusiveTask} from '../../components/useExclusiveTask';
 import {
   BACKUP_KEY_PREFIXES,
@@ -17,7 +17,7 @@ import {hasReadingHistory} from '../../data/storage/mergeBackup';
 import {backupImported} from '../../data/store/actions';
 import {useServices} from '../../data/store/servicesContext';
 import {useStore, useStoreState} from '../../data/store/storeHooks';
-import {formatDate} from '../../logic/dates/formatDate';
+import {formatDisplayDate} from '../../logic/dates/formatDisplayDate';
 import {getRecordedDate} from '../../logic/dates/storedDates';
 import {createTranslator} from '../../logic/localization/createTranslator';
 import {formatNumber} from '../../logic/localization/formatNumber';
@@ -31,17 +31,17 @@ const COUNT_LABEL_KEYS = {
 };
 
 function ImportConfirmation({backup, onConfirm, onClose}) {
-  const {lang, translate} = usePresentation();
-  const keepsSettings = useStoreState(({records}) =>
+  const {lang, getText} = usePresentation();
+  const areSettingsKept = useStoreState(({records}) =>
     hasReadingHistory(records),
   );
   return (
-    <Popup
-      title={translate('backup.confirmTitle')}
-      message={translate('backup.confirmMessage', {
-        date: formatDate(getRecordedDate(backup.exportedAt), lang),
+    <Dialog
+      title={getText('backup.confirmTitle')}
+      message={getText('backup.confirmMessage', {
+        date: formatDisplayDate(getRecordedDate(backup.exportedAt), lang),
       })}
-      confirmLabel={translate('backup.confirm')}
+      confirmLabel={getText('backup.confirm')}
       onConfirm={onConfirm}
       onClose={onClose}>
       <Card tint="background" style={styles.counts}>
@@ -51,29 +51,31 @@ function ImportConfirmation({backup, onConfirm, onClose}) {
             accessible
             testID={`backup.count.${field}`}
             style={styles.count}>
-            <Text style={styles.countLabel}>{translate(labelKey)}</Text>
-            <Text variant="label">
+            <StyledText style={styles.countLabel}>
+              {getText(labelKey)}
+            </StyledText>
+            <StyledText variant="label">
               {formatNumber(backup[field].length, lang)}
-            </Text>
+            </StyledText>
           </View>
         ))}
       </Card>
-      <Text variant="caption" color="textSecondary">
-        {translate(
-          keepsSettings ? 'backup.settingsKept' : 'backup.settingsIncluded',
+      <StyledText variant="caption" color="textSecondary">
+        {getText(
+          areSettingsKept ? 'backup.settingsKept' : 'backup.settingsIncluded',
         )}
-      </Text>
+      </StyledText>
       {backup.damagedCount > 0 && (
-        <Text variant="caption" color="error">
-          {translate('backup.skipped', {count: backup.damagedCount})}
-        </Text>
+        <StyledText variant="caption" color="error">
+          {getText('backup.skipped', {count: backup.damagedCount})}
+        </StyledText>
       )}
-    </Popup>
+    </Dialog>
   );
 }
 
 export default function ImportBackupRow() {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   const {fileTransfer} = useServices();
   const store = useStore();
   const dispatch = useDispatch();
@@ -96,7 +98,7 @@ export default function ImportBackupRow() {
     try {
       await store.loadPrefixes(BACKUP_KEY_PREFIXES);
     } catch {
-      showMessage({text: translate('storage.readFailedTitle'), isError: true});
+      showMessage({text: getText('storage.readFailedTitle'), isError: true});
       return;
     }
     if (await dispatch(backupImported(backup))) {
@@ -110,8 +112,8 @@ export default function ImportBackupRow() {
     <>
       <IconRow
         icon="file-download"
-        label={translate('backup.import')}
-        hint={translate('backup.importHint')}
+        label={getText('backup.import')}
+        hint={getText('backup.importHint')}
         disabled={isReading || isImporting}
         aria-busy={isReading || isImporting}
         testID="settings.importBackup"
@@ -125,9 +127,9 @@ export default function ImportBackupRow() {
         />
       )}
       {errorKey && (
-        <Popup
-          title={translate('backup.errorTitle')}
-          message={translate(errorKey)}
+        <Dialog
+          title={getText('backup.errorTitle')}
+          message={getText(errorKey)}
           onClose={() => setErrorKey(null)}
         />
       )}

@@ -6,7 +6,7 @@ import SettingsGroup from './SettingsGroup';
 import Card from '../../components/Card';
 import IconRow from '../../components/IconRow';
 import {usePresentation} from '../../components/presentation';
-import Text from '../../components/text/Text';
+import StyledText from '../../components/text/StyledText';
 import {APPEARANCES} from '../../data/storage/recordValidators';
 import {DEFAULT_LANGUAGE, LANGUAGES} from '../../logic/localization/languages';
 import {getTextScale, TEXT_SIZE_STEPS} from '../../logic/reading/textSize';
@@ -14,57 +14,57 @@ import {COMPACT_FONT_SCALE, RADII} from '../../styles/layout';
 
 export default function ReadingSettings() {
   const navigation = useNavigation();
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
 
   const textSizeOptions = TEXT_SIZE_STEPS.map((step) => ({
     value: step,
-    label: translate('settings.textSizeStep', {step}),
+    label: getText('settings.textSizeStep', {step}),
     content: (
-      <Text
+      <StyledText
         variant="serif"
         lang={DEFAULT_LANGUAGE}
         color="onPrimaryContainer"
         allowFontScaling={false}
         style={[styles.sizeLetter, {fontSize: 15 * getTextScale(step)}]}>
         A
-      </Text>
+      </StyledText>
     ),
   }));
 
   return (
-    <SettingsGroup title={translate('settings.readingGroup')}>
+    <SettingsGroup title={getText('settings.readingGroup')}>
       <IconRow
         icon="language"
-        label={translate('settings.language')}
+        label={getText('settings.language')}
         testID="settings.language"
         onPress={() => navigation.navigate('Language')}>
-        <Text
+        <StyledText
           color="textSecondary"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.languageName}>
           {LANGUAGES[lang].name}
-        </Text>
+        </StyledText>
       </IconRow>
       <ChoiceSetting
         field="textSizeStep"
         icon="text-fields"
-        label={translate('settings.textSize')}
+        label={getText('settings.textSize')}
         options={textSizeOptions}
         preview={
           <Card tint="background" style={styles.preview}>
-            <Text variant="reading" testID="settings.textSample">
-              {translate('settings.textSample')}
-            </Text>
+            <StyledText variant="reading" testID="settings.textSample">
+              {getText('settings.textSample')}
+            </StyledText>
           </Card>
         }
       />
       <ChoiceSetting
         field="appearance"
         icon="dark-mode"
-        label={translate('settings.appearance')}
+        label={getText('settings.appearance')}
         options={APPEARANCES.map((value) => ({
           value,
-          label: translate(`settings.${value}`),
+          label: getText(`settings.${value}`),
         }))}
       />
     </SettingsGroup>

@@ -9,11 +9,11 @@ import {usePresentation} from '../../components/presentation';
 import {PAGE_CONTENT_STYLE} from '../../styles/layout';
 
 export default function Settings() {
-  const {translate} = usePresentation();
+  const {getText} = usePresentation();
   return (
     <Page
       testID="settings"
-      header={<PageHeader title={translate('settings.title')} />}>
+      header={<PageHeader title={getText('settings.title')} />}>
       <ScrollView contentContainerStyle={PAGE_CONTENT_STYLE}>
         <ReadingSettings />
         <StudySettings />

@@ -3,13 +3,13 @@ import {StyleSheet} from 'react-native';
 
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
-import Heading from '../../components/text/Heading';
+import HeadingText from '../../components/text/HeadingText';
 
 /** A card of settings with a divider between its children. */
 export default function SettingsGroup({title, children}) {
   return (
     <>
-      {title && <Heading style={styles.title}>{title}</Heading>}
+      {title && <HeadingText style={styles.title}>{title}</HeadingText>}
       <Card style={styles.card}>
         {Children.toArray(children).map((child, index) => (
           <Fragment key={child.key}>

@@ -4,17 +4,17 @@ import LinkButton from '../../components/buttons/LinkButton';
 import SwitchRow from '../../components/inputs/SwitchRow';
 import {useDispatch, useShowMessage} from '../../components/messages';
 import {usePresentation} from '../../components/presentation';
-import Text from '../../components/text/Text';
+import StyledText from '../../components/text/StyledText';
 import {DAILY_MODES} from '../../data/storage/recordValidators';
 import {settingsChanged} from '../../data/store/actions';
 import {useSetting} from '../../data/store/storeHooks';
 import {useTodayDate} from '../../data/store/useTodayDate';
-import {formatDate} from '../../logic/dates/formatDate';
+import {formatDisplayDate} from '../../logic/dates/formatDisplayDate';
 import {formatAudioRate} from '../../logic/localization/formatNumber';
 import {AUDIO_RATES} from '../../logic/playback/playbackReducer';
 
 export default function StudySettings() {
-  const {lang, translate} = usePresentation();
+  const {lang, getText} = usePresentation();
   const dailyMode = useSetting('dailyMode');
   const startDate = useSetting('startDate');
   const isStreakHidden = useSetting('isStreakHidden');
@@ -25,18 +25,18 @@ export default function StudySettings() {
   async function restartCalendar() {
     if (await dispatch(settingsChanged({startDate: todayDate}))) {
       showMessage({
-        text: translate('settings.calendarRestarted'),
+        text: getText('settings.calendarRestarted'),
         onUndo: () => dispatch(settingsChanged({startDate})),
       });
     }
   }
 
   return (
-    <SettingsGroup title={translate('settings.studyGroup')}>
+    <SettingsGroup title={getText('settings.studyGroup')}>
       <ChoiceSetting
         field="audioRate"
         icon="speed"
-        label={translate('settings.audioRate')}
+        label={getText('settings.audioRate')}
         options={AUDIO_RATES.map((value) => ({
           value,
           label: formatAudioRate(value, lang),
@@ -45,20 +45,20 @@ export default function StudySettings() {
       <ChoiceSetting
         field="dailyMode"
         icon="event-note"
-        label={translate('settings.dailyMode')}
+        label={getText('settings.dailyMode')}
         options={DAILY_MODES.map((value) => ({
           value,
-          label: translate(`settings.${value}`),
+          label: getText(`settings.${value}`),
         }))}>
-        <Text variant="caption" color="textSecondary">
-          {translate(`settings.${dailyMode}Hint`, {
-            date: formatDate(startDate, lang),
+        <StyledText variant="caption" color="textSecondary">
+          {getText(`settings.${dailyMode}Hint`, {
+            date: formatDisplayDate(startDate, lang),
           })}
-        </Text>
+        </StyledText>
         {dailyMode === 'calendar' && (
           <LinkButton
             icon="restart-alt"
-            label={translate('settings.restartCalendar')}
+            label={getText('settings.restartCalendar')}
             disabled={startDate === todayDate}
             testID="settings.restartCalendar"
             onPress={restartCalendar}
@@ -67,8 +67,8 @@ export default function StudySettings() {
       </ChoiceSetting>
       <SwitchRow
         icon="visibility-off"
-        label={translate('settings.hideStreak')}
-        hint={translate('settings.hideStreakHint')}
+        label={getText('settings.hideStreak')}
+        hint={getText('settings.hideStreakHint')}
         value={isStreakHidden}
         testID="settings.hideStreak"
         onChange={(value) => dispatch(settingsChanged({isStreakHidden: value}))}

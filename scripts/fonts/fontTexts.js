@@ -4,7 +4,7 @@ import sections from '../../data/content/sections.json';
 import sources from '../../data/content/sources.json';
 import terms from '../../data/content/terms.json';
 import {formatChineseOrdinal} from '../../logic/content/formatChineseOrdinal';
-import {getDateLocale} from '../../logic/dates/formatDate';
+import {getDateLocale} from '../../logic/dates/formatDisplayDate';
 import {LANGUAGE_CODES, LANGUAGES} from '../../logic/localization/languages';
 import {loadTranslations} from '../../logic/localization/loadTranslations';
 import {SCRIPT_FONTS} from '../../styles/fonts';
@@ -16,7 +16,10 @@ const ASCII_TEXT = String.fromCharCode(
 /** Characters that components add around translated text. */
 const JOINING_TEXT = '·×…';
 
-export function collectStrings(value) {
+/** Their glyphs are large, so their semibold faces cover headings and controls only. */
+const CJK_SCRIPTS = ['Hans', 'Hant', 'Jpan', 'Kore'];
+
+function collectStrings(value) {
   if (typeof value === 'string') {
     return [value];
   }
@@ -56,6 +59,8 @@ function getHeadingTexts(content) {
 
 /** Text that is set in one script's face whatever the interface language. */
 const SHARED_TEXTS = {
+  // Text shaping draws SARA AM with NIKHAHIT, which no text contains.
+  Thai: '\u0e4d',
   Latn: [pinyin, sources, terms.map((term) => [term.pinyin, term.sanskrit])],
   Hant: [
     '原文',
@@ -85,7 +90,12 @@ export function getFontCharacters() {
     const allTexts = [interfaceTexts, content, SHARED_TEXTS[script]];
     addTexts(regular, allTexts);
     addTexts(italic, allTexts);
-    addTexts(semibold, [interfaceTexts, getHeadingTexts(content)]);
+    addTexts(
+      semibold,
+      CJK_SCRIPTS.includes(script)
+        ? [interfaceTexts, getHeadingTexts(content)]
+        : allTexts,
+    );
   }
   return fontCharacters;
 }

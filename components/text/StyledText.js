@@ -7,7 +7,7 @@ import {usePresentation} from '../presentation';
  * Text in a `variant` of styles/typography.js and a `color` token. `lang` is the
  * language of the text, when it differs from the interface language.
  */
-export default function Text({
+export default function StyledText({
   variant = 'body',
   color = 'text',
   lang: textLang,

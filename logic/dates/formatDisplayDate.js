@@ -27,7 +27,7 @@ export function getDateLocale(lang) {
 }
 
 /** Formats a `YYYY-MM-DD` date for display with a moment `pattern`. */
-export function formatDate(date, lang, pattern = 'LL') {
+export function formatDisplayDate(date, lang, pattern = 'LL') {
   const locale = getDateLocale(lang);
   const text = parseDate(date)
     .locale(MOMENT_LOCALES[lang].name)

@@ -4,7 +4,7 @@ import {MIN_TOUCH_SIZE} from '../../styles/layout';
 import Icon from '../Icon';
 import Touchable from './Touchable';
 
-export default function IconButton({
+export default function SymbolButton({
   icon,
   label,
   color,

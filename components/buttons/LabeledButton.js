@@ -4,7 +4,7 @@ import {RADII} from '../../styles/layout';
 import Icon from '../Icon';
 import {usePresentation} from '../presentation';
 import Touchable from './Touchable';
-import Text from '../text/Text';
+import StyledText from '../text/StyledText';
 
 const KINDS = {
   primary: {background: 'primary', foreground: 'onPrimary'},
@@ -12,7 +12,7 @@ const KINDS = {
   destructive: {background: 'error', foreground: 'surface'},
 };
 
-export default function TextButton({
+export default function LabeledButton({
   label,
   icon,
   kind = 'secondary',
@@ -26,9 +26,9 @@ export default function TextButton({
       style={[styles.button, {backgroundColor: colors[background]}, style]}
       {...props}>
       {icon && <Icon name={icon} size={20} color={foreground} />}
-      <Text variant="label" color={foreground} style={styles.label}>
+      <StyledText variant="label" color={foreground} style={styles.label}>
         {label}
-      </Text>
+      </StyledText>
     </Touchable>
   );
 }

@@ -3,14 +3,14 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {RADII} from '../../styles/layout';
 import ButtonRow, {ROW_BUTTON_STYLE} from '../buttons/ButtonRow';
-import TextButton from '../buttons/TextButton';
+import LabeledButton from '../buttons/LabeledButton';
 import {usePresentation} from '../presentation';
 import Overlay from './Overlay';
-import Heading from '../text/Heading';
-import Text from '../text/Text';
+import HeadingText from '../text/HeadingText';
+import StyledText from '../text/StyledText';
 
 /** A centered dialog: a confirmation when `onConfirm` is given, and a notice otherwise. */
-export default function Popup({
+export default function Dialog({
   title,
   message,
   confirmLabel,
@@ -19,7 +19,7 @@ export default function Popup({
   onClose,
   children,
 }) {
-  const {colors, translate} = usePresentation();
+  const {colors, getText} = usePresentation();
   const insets = useSafeAreaInsets();
   return (
     <Overlay
@@ -32,19 +32,21 @@ export default function Popup({
       <View
         testID="popup"
         style={[styles.popup, {backgroundColor: colors.surface}]}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <Heading variant="title">{title}</Heading>
-          <Text color="textSecondary">{message}</Text>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          <HeadingText variant="title">{title}</HeadingText>
+          <StyledText color="textSecondary">{message}</StyledText>
           {children}
           <ButtonRow style={styles.buttons}>
-            <TextButton
-              label={translate(onConfirm ? 'common.cancel' : 'common.ok')}
+            <LabeledButton
+              label={getText(onConfirm ? 'common.cancel' : 'common.ok')}
               testID="popup.close"
               onPress={onClose}
               style={ROW_BUTTON_STYLE}
             />
             {onConfirm && (
-              <TextButton
+              <LabeledButton
                 kind={isDestructive ? 'destructive' : 'primary'}
                 label={confirmLabel}
                 testID="popup.confirm"

@@ -1,23 +1,23 @@
-import TextButton from '../components/buttons/TextButton';
+import LabeledButton from '../components/buttons/LabeledButton';
 import EmptyState from '../components/EmptyState';
 import {usePresentation} from '../components/presentation';
 import {useStore} from '../data/store/storeHooks';
 
 /** Replaces the app while `status` is 'readFailed' or 'newerVersion', so that nothing is overwritten. */
-export default function StorageProblem({status}) {
-  const {translate} = usePresentation();
+export default function StorageError({status}) {
+  const {getText} = usePresentation();
   const store = useStore();
   const isNewerVersion = status === 'newerVersion';
   return (
     <EmptyState
       isError
       icon={isNewerVersion ? 'system-update' : 'error-outline'}
-      title={translate(`storage.${status}Title`)}
-      message={translate(`storage.${status}`)}>
+      title={getText(`storage.${status}Title`)}
+      message={getText(`storage.${status}`)}>
       {!isNewerVersion && (
-        <TextButton
+        <LabeledButton
           kind="primary"
-          label={translate('common.tryAgain')}
+          label={getText('common.tryAgain')}
           onPress={store.open}
         />
       )}

@@ -1,14 +1,14 @@
-import Text from './Text';
+import StyledText from './StyledText';
 
 /** Text that a screen reader lists as a heading. The default is a small group label. */
-export default function Heading({
+export default function HeadingText({
   variant = 'overline',
   color = variant === 'overline' ? 'textSecondary' : 'text',
   level = 2,
   ...props
 }) {
   return (
-    <Text
+    <StyledText
       role="heading"
       aria-level={level}
       variant={variant}

@@ -1,0 +1,18 @@
+import {StyleSheet, View} from 'react-native';
+
+import StyledText from '../text/StyledText';
+
+/** The hint of an empty input. It is drawn over the input, whose own font is the system's. */
+export default function Placeholder({text, numberOfLines, style}) {
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer, style]}>
+      <StyledText color="textSecondary" numberOfLines={numberOfLines}>
+        {text}
+      </StyledText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {overflow: 'hidden', pointerEvents: 'none'},
+});
