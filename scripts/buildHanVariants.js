@@ -1,7 +1,7 @@
 // Generates the table with which search folds Traditional and Japanese characters to Simplified ones.
 import {Converter} from 'opencc-js';
 
-import {writeJsonFile} from './projectFiles';
+import {writeJsonFile} from './writeJsonFile';
 
 const FIRST_CODE_POINT = 0x4e00;
 const LAST_CODE_POINT = 0x9fff;

@@ -4,7 +4,8 @@ import fs from 'node:fs';
 import {dependencies} from '../package.json';
 import {FONT_PACKAGES} from './fonts/fontPackages';
 import {buildReleaseBundle} from './native/releaseBundle';
-import {resolveProjectPath, writeJsonFile} from './projectFiles';
+import {resolveProjectPath} from './projectFiles';
+import {writeJsonFile} from './writeJsonFile';
 
 const APACHE_LICENSE_PATH = 'assets/licenses/apache-2.0.txt';
 

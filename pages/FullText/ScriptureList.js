@@ -103,30 +103,34 @@ export default function ScriptureList({
   }
 
   return (
-    <LegendList
-      ref={listRef}
-      recycleItems={false}
-      estimatedItemSize={ESTIMATED_BLOCK_HEIGHT}
-      initialScrollIndex={initialIndex}
-      onLoad={() => {
-        isLoadedRef.current = true;
-      }}
-      onScroll={reportPosition}
-      style={styles.list}
-      data={blocks}
-      keyExtractor={({sectionId, blockIndex}) => `${sectionId}.${blockIndex}`}
-      getItemType={({blockIndex}) => (blockIndex === 0 ? 'title' : 'paragraph')}
-      renderItem={({item}) => (
-        <ScriptureBlock
-          block={item}
-          isTarget={isAtPosition(item, target)}
-          onTermPress={onTermPress}
-          onSectionPress={onSectionPress}
-        />
-      )}
-      ListFooterComponent={<View style={styles.footer} />}
-      testID="fullText.list"
-    />
+    <View testID="fullText.body" style={styles.list}>
+      <LegendList
+        ref={listRef}
+        recycleItems={false}
+        estimatedItemSize={ESTIMATED_BLOCK_HEIGHT}
+        initialScrollIndex={initialIndex}
+        onLoad={() => {
+          isLoadedRef.current = true;
+        }}
+        onScroll={reportPosition}
+        style={styles.list}
+        data={blocks}
+        keyExtractor={({sectionId, blockIndex}) => `${sectionId}.${blockIndex}`}
+        getItemType={({blockIndex}) =>
+          blockIndex === 0 ? 'title' : 'paragraph'
+        }
+        renderItem={({item}) => (
+          <ScriptureBlock
+            block={item}
+            isTarget={isAtPosition(item, target)}
+            onTermPress={onTermPress}
+            onSectionPress={onSectionPress}
+          />
+        )}
+        ListFooterComponent={<View style={styles.footer} />}
+        testID="fullText.list"
+      />
+    </View>
   );
 }
 
