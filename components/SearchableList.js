@@ -11,6 +11,7 @@ export default function SearchableList({
   onQueryChange,
   autoFocus,
   items,
+  initialRowCount = 12,
   getKey,
   renderRow,
   header,
@@ -38,7 +39,8 @@ export default function SearchableList({
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        windowSize={5}
+        initialNumToRender={initialRowCount}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         testID={`${testID}.list`}
         contentContainerStyle={PAGE_CONTENT_STYLE}

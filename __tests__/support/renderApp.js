@@ -85,7 +85,7 @@ export async function changeAppState(state) {
   );
 }
 
-/** Opens one of the first ten sections from Home, through the Library. */
+/** Opens one of the first seven sections from Home, through the Library. */
 export function openSection(sectionId) {
   return pressElements('home.library', `library.section.${sectionId}`);
 }

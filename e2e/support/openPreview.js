@@ -69,7 +69,7 @@ export async function openSection(page, sectionId) {
   await pressElements(page, 'home.library');
   await revealLibraryRow(page, sectionId);
   await pressElements(page, `library.section.${sectionId}`);
-  await getElement(page, 'reader.block.title').waitFor();
+  await getElement(page, 'reader.block.footer').waitFor();
 }
 
 /** Multiplies every text size except icons, as a phone's font size setting does. */

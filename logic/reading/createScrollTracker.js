@@ -54,6 +54,7 @@ export function createScrollTracker({blockCount, initialOffset}) {
   }
 
   return {
+    initialOffset,
     getBlockOffset: () => blockOffset,
 
     setScrollView(view) {

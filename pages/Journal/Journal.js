@@ -33,6 +33,7 @@ function JournalList({notes, todayDate}) {
       query={query}
       onQueryChange={setQuery}
       items={results}
+      initialRowCount={5}
       getKey={({document: {note}}) => `${note.sectionId}:${note.id}`}
       renderRow={({document, match}) => (
         <JournalRow document={document} match={match} />

@@ -9,6 +9,9 @@ import {foldDocument} from '../../logic/search/searchDocuments';
 
 const FOLD_BATCH_SIZE = 25;
 
+/** Leaves the first paint of the list undisturbed. */
+const FOLD_DELAY_MS = 150;
+
 /** Returns one search document per note, and folds their text in the background. */
 export function useJournalDocuments(notes) {
   const {lang} = usePresentation();
@@ -41,7 +44,7 @@ export function useJournalDocuments(notes) {
         });
       }
     }
-    scheduleBatch(0);
+    timeoutId = setTimeout(() => scheduleBatch(0), FOLD_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [documents]);
 

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import LibraryRow from './LibraryRow';
@@ -57,9 +57,10 @@ export default function Library({navigation}) {
   const sectionStates = useSectionStates();
   const bookmarks = useRecord('bookmarks');
   const attempts = useLazyRecords('quizAttempts');
+  const attemptLists = useDeferredValue(attempts.values);
   const bestAttempts = useMemo(
-    () => attempts.values.map(getBestAttempt),
-    [attempts.values],
+    () => attemptLists.map(getBestAttempt),
+    [attemptLists],
   );
 
   const {results, matchers} = useSearch(getLibraryDocuments(lang), query);
@@ -133,6 +134,7 @@ export default function Library({navigation}) {
         query={query}
         onQueryChange={setQuery}
         items={rows}
+        initialRowCount={7}
         getKey={({document}) => String(document.sectionId)}
         renderRow={renderRow}
         header={header}

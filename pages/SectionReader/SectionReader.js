@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {createBlocks} from './createBlocks';
@@ -15,6 +15,8 @@ import {usePresentation} from '../../components/presentation';
 import {getSectionText} from '../../data/content/sectionAccessors';
 import {COLUMN_STYLE} from '../../styles/layout';
 
+const FIRST_SCREEN_BLOCK_COUNT = 8;
+
 /** One visit to one section. `targetBlockKey` names a search match to open at. */
 function SectionVisit({sectionId, targetBlockKey, onSectionChange}) {
   const {lang} = usePresentation();
@@ -30,6 +32,11 @@ function SectionVisit({sectionId, targetBlockKey, onSectionChange}) {
     targetBlockKey,
     onScrollEnd: markOnScrollEnd,
   });
+  // A page that opens at its top paints its first screen before the rest is rendered.
+  const renderedCount = useDeferredValue(
+    blocks.length,
+    position.isOpenedAtTop ? FIRST_SCREEN_BLOCK_COUNT : blocks.length,
+  );
   useSectionPlayback();
   useReadAlong({sectionId, blocks, position});
 
@@ -47,7 +54,7 @@ function SectionVisit({sectionId, targetBlockKey, onSectionChange}) {
         testID="reader.scroll"
         contentContainerStyle={styles.content}
         {...position.scrollViewProps}>
-        {blocks.map((block, index) => (
+        {blocks.slice(0, renderedCount).map((block, index) => (
           <View
             key={block.key}
             testID={`reader.block.${block.key}`}

@@ -83,6 +83,7 @@ export function useReadingPosition({
 
     return {
       scrollFraction,
+      isOpenedAtTop: tracker.initialOffset === 0,
       setBlockHeight: tracker.setBlockHeight,
       followBlock(index, options) {
         tracker.followBlock(index, options);
