@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: 8,
   },
-  text: {textAlign: 'center', maxWidth: 340},
+  text: {textAlign: 'center', width: '100%', maxWidth: 340},
   message: {fontSize: 17},
   actions: {gap: 8, minWidth: 200, maxWidth: '100%'},
 });

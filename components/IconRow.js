@@ -4,11 +4,12 @@ import Touchable from './buttons/Touchable';
 import Icon from './Icon';
 import StyledText from './text/StyledText';
 
-/** An icon, a label and a hint, followed by `children`. With `onPress` it is a button. */
+/** An icon, a label with its value, and a hint, followed by `children`. With `onPress` it is a button. */
 export default function IconRow({
   icon,
   label,
   hint,
+  value,
   isDestructive = false,
   onPress,
   children,
@@ -19,9 +20,14 @@ export default function IconRow({
     <>
       <Icon name={icon} size={22} color={isDestructive ? 'error' : 'primary'} />
       <View style={styles.labels}>
-        <StyledText color={isDestructive ? 'error' : 'text'}>
-          {label}
-        </StyledText>
+        <View style={styles.firstLine}>
+          <StyledText
+            color={isDestructive ? 'error' : 'text'}
+            style={styles.label}>
+            {label}
+          </StyledText>
+          {value && <StyledText color="textSecondary">{value}</StyledText>}
+        </View>
         {hint && (
           <StyledText variant="caption" color="textSecondary">
             {hint}
@@ -49,5 +55,12 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: 12,
   },
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  label: {flexShrink: 1},
   labels: {flex: 1, gap: 2},
 });

@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingHorizontal: 8,
   },
-  title: {flex: 1, paddingHorizontal: 4},
+  title: {flex: 1, minWidth: 0, paddingHorizontal: 4},
 });

@@ -20,6 +20,8 @@ const NOTE_TEXTS = [
 
 const HISTORIES = {
   week: {dayCount: 5, noteCount: 3},
+  day26: {dayCount: 25, noteCount: 6},
+  day32: {dayCount: 31, noteCount: 7},
   complete: {dayCount: 34, noteCount: 8},
   year: {dayCount: 365, noteCount: 100, noteLength: 1000},
   decade: {dayCount: 3650, noteCount: 1000, noteLength: 5000},

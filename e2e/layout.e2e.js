@@ -45,13 +45,22 @@ describe.each(MAIN_SCENES)('%s at 320 points and size 5', (name) => {
       await findOverflowingTexts(await openSmallScene(name, lang)),
     ).toEqual([]);
   });
+});
 
-  test('fits with the system font at 200%', async () => {
+test.each([
+  ...MAIN_SCENES,
+  'reader-playing',
+  'reflection',
+  'full-text',
+  'settings-reset',
+])(
+  '%s fits at 320 points and size 5 with the system font at 200%%',
+  async (name) => {
     const page = await openSmallScene(name, 'en');
     await applySystemFontScale(page, 2);
     expect(await findOverflowingTexts(page)).toEqual([]);
-  });
-});
+  },
+);
 
 test.each(LANGUAGE_CODES)(
   'the scripture in %s is drawn by its bundled font alone',

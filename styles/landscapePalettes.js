@@ -44,6 +44,48 @@ const DAY_STOPS = [
     near: '#176a6a',
   },
 ];
+const DARK_THEME_DAY_STOPS = [
+  {
+    skyTop: '#232f4a',
+    skyBottom: '#7a5a5c',
+    orb: '#eeb383',
+    far: '#44505f',
+    middle: '#2c4e56',
+    near: '#1a4a49',
+  },
+  {
+    skyTop: '#173a44',
+    skyBottom: '#3d6b68',
+    orb: '#ecd39b',
+    far: '#2e5a5a',
+    middle: '#22504f',
+    near: '#194544',
+  },
+  {
+    skyTop: '#143f58',
+    skyBottom: '#356c7a',
+    orb: '#f5e8b5',
+    far: '#2a5c66',
+    middle: '#205256',
+    near: '#184646',
+  },
+  {
+    skyTop: '#203c48',
+    skyBottom: '#6f6446',
+    orb: '#ebc174',
+    far: '#465a50',
+    middle: '#2c514c',
+    near: '#1a4542',
+  },
+  {
+    skyTop: '#322c4e',
+    skyBottom: '#8a5648',
+    orb: '#e8935f',
+    far: '#4c4559',
+    middle: '#2e4554',
+    near: '#1a4146',
+  },
+];
 const NIGHT_STOPS = [
   {
     skyTop: '#33446b',
@@ -63,8 +105,6 @@ const NIGHT_STOPS = [
   },
 ];
 const LAST_DAY_SECTION_ID = 26;
-const DARK_THEME_BASE = '#0a1a20';
-const DARK_THEME_DIMMING = {day: 0.72, night: 0.3};
 
 const FOREGROUND = {
   light: {
@@ -93,20 +133,14 @@ function mixColors(from, to, fraction) {
   return `#${channels.join('')}`;
 }
 
-function mapColors(palette, transform) {
-  return Object.fromEntries(
-    Object.entries(palette).map(([name, color]) => [
-      name,
-      transform(color, name),
-    ]),
-  );
-}
-
 function interpolateStops(stops, fraction) {
   const position = fraction * (stops.length - 1);
   const index = Math.min(Math.floor(position), stops.length - 2);
-  return mapColors(stops[index], (color, name) =>
-    mixColors(color, stops[index + 1][name], position - index),
+  return Object.fromEntries(
+    Object.entries(stops[index]).map(([name, color]) => [
+      name,
+      mixColors(color, stops[index + 1][name], position - index),
+    ]),
   );
 }
 
@@ -116,16 +150,10 @@ export function getLandscapePalette(sectionId, isDark) {
   const firstId = isNight ? LAST_DAY_SECTION_ID + 1 : 1;
   const lastId = isNight ? SECTION_COUNT : LAST_DAY_SECTION_ID;
   const orbProgress = (sectionId - firstId) / (lastId - firstId);
-  const scene = interpolateStops(
-    isNight ? NIGHT_STOPS : DAY_STOPS,
-    orbProgress,
-  );
-  const dimming = DARK_THEME_DIMMING[isNight ? 'night' : 'day'];
-  const dimColor = (color, name) =>
-    mixColors(color, DARK_THEME_BASE, {orb: 0.12, near: 0.35}[name] ?? dimming);
+  const dayStops = isDark ? DARK_THEME_DAY_STOPS : DAY_STOPS;
 
   return {
-    ...(isDark ? mapColors(scene, dimColor) : scene),
+    ...interpolateStops(isNight ? NIGHT_STOPS : dayStops, orbProgress),
     ...FOREGROUND[isDark ? 'dark' : 'light'],
     skyText: isDark || isNight ? '#f2f6f5' : '#0a4d48',
     isNight,

@@ -37,6 +37,13 @@ const VARIANTS = {
   caption: {face: 'regular', size: 13, lineHeight: 1.45, isControl: true},
 };
 
+// Titles are large already. Beyond this system font scale their words would break on a small phone.
+const MAX_FONT_SCALES = {display: 1.3, title: 1.4, subtitle: 1.4};
+
+export function getMaxFontScale(variant) {
+  return MAX_FONT_SCALES[variant];
+}
+
 const LATIN_OVERLINE_STYLE = {
   fontSize: 12,
   letterSpacing: 1,

@@ -42,3 +42,11 @@ test('Japanese terms are in the order of their readings', async () => {
     /悪道.*阿修羅.*阿羅漢.*筏のたとえ/,
   );
 });
+
+test('Simplified Chinese terms are in the order of their Buddhist readings', async () => {
+  await renderApp({languageTags: ['zh-CN']});
+  await pressElements('home.glossary');
+  expect(screen.getByTestId('glossary.list')).toHaveTextContent(
+    /比丘.*般若波罗蜜/,
+  );
+});

@@ -22,13 +22,7 @@ export default function SearchInput({
         style,
       ]}>
       <Icon name="search" color="textSecondary" />
-      {value === '' && (
-        <Placeholder
-          text={label}
-          numberOfLines={1}
-          style={styles.placeholder}
-        />
-      )}
+      {value === '' && <Placeholder text={label} style={styles.placeholder} />}
       <TextInput
         role="searchbox"
         aria-label={label}

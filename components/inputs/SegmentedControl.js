@@ -13,7 +13,7 @@ export default function SegmentedControl({
   onChange,
   testID,
 }) {
-  const {colors} = usePresentation();
+  const {colors, isDark} = usePresentation();
   return (
     <View
       role="radiogroup"
@@ -32,7 +32,9 @@ export default function SegmentedControl({
             style={[
               styles.segment,
               {borderColor: colors.primaryContainer},
-              isSelected && {backgroundColor: colors.surface},
+              isSelected && {
+                backgroundColor: isDark ? colors.outline : colors.surface,
+              },
             ]}>
             {option.content ?? (
               <StyledText

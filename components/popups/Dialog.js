@@ -32,30 +32,28 @@ export default function Dialog({
       <View
         testID="popup"
         style={[styles.popup, {backgroundColor: colors.surface}]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           <HeadingText variant="title">{title}</HeadingText>
           <StyledText color="textSecondary">{message}</StyledText>
           {children}
-          <ButtonRow style={styles.buttons}>
+        </ScrollView>
+        <ButtonRow style={styles.buttons}>
+          <LabeledButton
+            label={getText(onConfirm ? 'common.cancel' : 'common.ok')}
+            testID="popup.close"
+            onPress={onClose}
+            style={ROW_BUTTON_STYLE}
+          />
+          {onConfirm && (
             <LabeledButton
-              label={getText(onConfirm ? 'common.cancel' : 'common.ok')}
-              testID="popup.close"
-              onPress={onClose}
+              kind={isDestructive ? 'destructive' : 'primary'}
+              label={confirmLabel}
+              testID="popup.confirm"
+              onPress={onConfirm}
               style={ROW_BUTTON_STYLE}
             />
-            {onConfirm && (
-              <LabeledButton
-                kind={isDestructive ? 'destructive' : 'primary'}
-                label={confirmLabel}
-                testID="popup.confirm"
-                onPress={onConfirm}
-                style={ROW_BUTTON_STYLE}
-              />
-            )}
-          </ButtonRow>
-        </ScrollView>
+          )}
+        </ButtonRow>
       </View>
     </Overlay>
   );
@@ -69,6 +67,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     borderRadius: RADII.todayCard,
   },
-  content: {padding: 24, gap: 12},
-  buttons: {marginTop: 12},
+  content: {padding: 24, paddingBottom: 8, gap: 12},
+  buttons: {padding: 24, paddingTop: 16},
 });

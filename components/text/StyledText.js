@@ -1,6 +1,6 @@
 import {Text as NativeText} from 'react-native';
 
-import {getTextStyle} from '../../styles/typography';
+import {getMaxFontScale, getTextStyle} from '../../styles/typography';
 import {usePresentation} from '../presentation';
 
 /**
@@ -20,6 +20,7 @@ export default function StyledText({
     <NativeText
       lang={lang}
       accessibilityLanguage={lang}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       lineBreakStrategyIOS="hangul-word"
       android_hyphenationFrequency={lang === 'de' ? 'normal' : 'none'}
       style={[

@@ -25,9 +25,15 @@ export function getTermReading({id, lang}) {
   return lang === 'ja' ? require('./japaneseTermReadings.json')[id] : undefined;
 }
 
+/** A collator knows only a character's everyday reading, not its Buddhist one. */
+function getSortKey(term) {
+  return term.lang === 'zh-Hans'
+    ? term.pinyin
+    : (getTermReading(term) ?? term.name);
+}
+
 /** Returns all terms in the alphabetical order of `lang`. */
 export function getSortedTerms(lang) {
-  const getSortKey = (term) => getTermReading(term) ?? term.name;
   const collator = new Intl.Collator(lang);
   return terms
     .map(({id}) => getTerm(id, lang))

@@ -72,26 +72,38 @@ export async function openSection(page, sectionId) {
   await getElement(page, 'reader.block.footer').waitFor();
 }
 
-/** Multiplies every text size except icons, as a phone's font size setting does. */
+/**
+ * Multiplies text sizes as a phone's font size setting does. The browser ignores
+ * allowFontScaling and maxFontSizeMultiplier, so they are read from the element's component.
+ */
 export function applySystemFontScale(page, scale) {
-  return page.evaluate((factor) => {
-    const elements = [
-      ...document.querySelectorAll('[lang][dir], input, textarea'),
-    ].filter(
-      (element) =>
-        !element.dataset.isScaled && !element.closest('[aria-hidden=true]'),
-    );
-    const styles = elements.map((element) => {
-      const {fontSize, lineHeight} = getComputedStyle(element);
-      return {
-        fontSize: parseFloat(fontSize),
-        lineHeight: parseFloat(lineHeight),
-      };
-    });
-    elements.forEach((element, index) => {
-      element.dataset.isScaled = 'true';
-      element.style.fontSize = `${styles[index].fontSize * factor}px`;
-      element.style.lineHeight = `${styles[index].lineHeight * factor}px`;
+  return page.evaluate((systemScale) => {
+    const getScale = (element) => {
+      const fiberKey = Object.keys(element).find((key) =>
+        key.startsWith('__reactFiber'),
+      );
+      let fiber = element[fiberKey].return;
+      while (typeof fiber.type !== 'string') {
+        const props = fiber.memoizedProps;
+        if (props?.allowFontScaling === false || props?.maxFontSizeMultiplier) {
+          return Math.min(props.maxFontSizeMultiplier ?? 1, systemScale);
+        }
+        fiber = fiber.return;
+      }
+      return systemScale;
+    };
+    const texts = Array.from(
+      document.querySelectorAll('[dir], input, textarea'),
+    ).map((element) => ({
+      element,
+      fontSize:
+        parseFloat(getComputedStyle(element).fontSize) * getScale(element),
+      lineHeight:
+        parseFloat(getComputedStyle(element).lineHeight) * getScale(element),
+    }));
+    texts.forEach(({element, fontSize, lineHeight}) => {
+      element.style.fontSize = `${fontSize}px`;
+      element.style.lineHeight = `${lineHeight}px`;
     });
   }, scale);
 }

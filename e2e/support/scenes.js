@@ -48,6 +48,8 @@ const TYPE_NOTE = type(
 export const SCENES = {
   home: {},
   'home-first-use': {parameters: {sample: 'fresh'}},
+  'home-dusk': {parameters: {sample: 'day26'}},
+  'home-night': {parameters: {sample: 'day32'}},
   'home-completed': {parameters: {sample: 'complete'}},
   library: {steps: ['home.library']},
   'library-search': {
@@ -111,6 +113,7 @@ export const SCENES = {
   'quiz-result': {steps: [...TO_QUIZ, ...ANSWER_ALL]},
   'reflection-empty': {steps: TO_EDITOR},
   reflection: {steps: [...TO_EDITOR, TYPE_NOTE]},
+  'reflection-edit': {steps: [open(1), 'reader.note', TYPE_NOTE]},
   'reflection-over-limit': {
     steps: [...TO_EDITOR, type('reflection.input', 'Like dew. '.repeat(502))],
   },

@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {useVerification} from './useVerification';
@@ -8,7 +9,10 @@ import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import Page from '../../components/Page';
 import PageHeader from '../../components/PageHeader';
-import {usePresentation} from '../../components/presentation';
+import {
+  useIsMotionReduced,
+  usePresentation,
+} from '../../components/presentation';
 import ContentText from '../../components/text/ContentText';
 import HeadingText from '../../components/text/HeadingText';
 import StyledText from '../../components/text/StyledText';
@@ -37,13 +41,27 @@ export default function CaseSource({navigation, route}) {
   const source = getSource(caseId);
   const {lang, getText} = usePresentation();
   const sectionText = getSectionText(sectionId, lang);
-  const {status, check, verifySource} = useVerification(source.doi);
+  const {status, check, isRequested, verifySource} = useVerification(
+    source.doi,
+  );
+  const isMotionReduced = useIsMotionReduced();
+  const scrollViewRef = useRef(null);
+
+  // On a short screen the result appears below the edge.
+  function revealResult() {
+    if (isRequested) {
+      scrollViewRef.current.scrollToEnd({animated: !isMotionReduced});
+    }
+  }
 
   return (
     <Page
       testID="source"
       header={<PageHeader title={getText('source.title')} />}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollViewRef}
+        onContentSizeChange={revealResult}
+        contentContainerStyle={styles.content}>
         <StyledText
           variant="overline"
           color="textSecondary"

@@ -32,6 +32,7 @@ export function useVerification(doi) {
     : {status: 'unchecked'};
   return {
     ...(isChecking ? {status: 'checking'} : (result ?? initialResult)),
+    isRequested: isChecking || result !== null,
     verifySource,
   };
 }

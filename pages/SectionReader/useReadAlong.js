@@ -22,11 +22,16 @@ export function useReadAlong({sectionId, blocks, position}) {
 
   useEffect(() => {
     let previousKey = null;
+    let previousStatus = null;
     return controller.subscribe(() => {
       const state = controller.getState();
       const key = getSpokenBlockKey(state, sectionId);
       const isStarting = state.status === 'loading';
-      if (key !== null && (key !== previousKey || isStarting)) {
+      // Following again when the status changes allows for the height of the player bar.
+      if (
+        key !== null &&
+        (key !== previousKey || state.status !== previousStatus)
+      ) {
         const index = blocks.findIndex((block) => block.key === key);
         position.followBlock(index, {
           isForced: isStarting,
@@ -34,6 +39,7 @@ export function useReadAlong({sectionId, blocks, position}) {
         });
       }
       previousKey = key;
+      previousStatus = state.status;
     });
   }, [controller, sectionId, blocks, position, isMotionReduced]);
 }

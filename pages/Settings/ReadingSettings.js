@@ -10,7 +10,7 @@ import StyledText from '../../components/text/StyledText';
 import {APPEARANCES} from '../../data/storage/recordValidators';
 import {DEFAULT_LANGUAGE, LANGUAGES} from '../../logic/localization/languages';
 import {getTextScale, TEXT_SIZE_STEPS} from '../../logic/reading/textSize';
-import {COMPACT_FONT_SCALE, RADII} from '../../styles/layout';
+import {RADII} from '../../styles/layout';
 
 export default function ReadingSettings() {
   const navigation = useNavigation();
@@ -23,7 +23,6 @@ export default function ReadingSettings() {
       <StyledText
         variant="serif"
         lang={DEFAULT_LANGUAGE}
-        color="onPrimaryContainer"
         allowFontScaling={false}
         style={[styles.sizeLetter, {fontSize: 15 * getTextScale(step)}]}>
         A
@@ -37,14 +36,9 @@ export default function ReadingSettings() {
         icon="language"
         label={getText('settings.language')}
         testID="settings.language"
-        onPress={() => navigation.navigate('Language')}>
-        <StyledText
-          color="textSecondary"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={styles.languageName}>
-          {LANGUAGES[lang].name}
-        </StyledText>
-      </IconRow>
+        onPress={() => navigation.navigate('Language')}
+        value={LANGUAGES[lang].name}
+      />
       <ChoiceSetting
         field="textSizeStep"
         icon="text-fields"
@@ -72,7 +66,6 @@ export default function ReadingSettings() {
 }
 
 const styles = StyleSheet.create({
-  languageName: {fontSize: 15},
   preview: {borderRadius: RADII.control, paddingVertical: 12},
   sizeLetter: {width: 24, lineHeight: 30, textAlign: 'center'},
 });
