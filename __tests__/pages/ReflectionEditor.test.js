@@ -152,6 +152,19 @@ describe('a draft', () => {
     expect(getStoredValues(services, 'draft:')).toEqual([]);
   });
 
+  test('left behind by an interrupted Save has the saved text', async () => {
+    const services = await writeReflection('An early');
+    await advanceTime(1000);
+    await typeText('reflection.input', 'An early thought');
+    jest
+      .spyOn(services.storage, 'multiRemove')
+      .mockRejectedValue(new Error('Simulated kill'));
+    await pressElements('reflection.save');
+    await relaunchApp(services);
+    await pressElements('home.today', 'reader.note');
+    expect(getInput()).toHaveDisplayValue('An early thought');
+  });
+
   test('is removed by Save', async () => {
     const services = await writeReflection('A thought');
     await advanceTime(1000);

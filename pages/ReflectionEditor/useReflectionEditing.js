@@ -57,7 +57,8 @@ export function useReflectionEditing({identity, reflection, draft}) {
   }, [isClosing, navigation]);
 
   async function commitAndClose(action, messageKey) {
-    throttle.cancel();
+    // A kill before the draft is removed must not leave one older than the saved text.
+    throttle.flush();
     isCommittingRef.current = true;
     if (await dispatch(action)) {
       showMessage({text: getText(messageKey)});
