@@ -119,7 +119,7 @@ describe('the whole sutra', () => {
     );
     await waitUntilAtTop(
       page,
-      'fullText.body',
+      'fullText.list',
       `fullText.block.${sectionId}.0`,
     );
     await page.waitForTimeout(500);
@@ -128,20 +128,20 @@ describe('the whole sutra', () => {
 
   test('resumes at the saved paragraph after a restart', async () => {
     const page = await openAtSection(17);
-    await wheelToTop(page, 'fullText.body', 'fullText.block.17.2');
+    await wheelToTop(page, 'fullText.list', 'fullText.block.17.2');
     await page.waitForFunction(
       () => JSON.parse(localStorage.fullTextPosition ?? '{}').scrollOffset > 1,
     );
     await restartPreview(page);
     await pressElements(page, 'home.library', 'library.fullText');
     expect(
-      await waitUntilAtTop(page, 'fullText.body', 'fullText.block.17.2'),
+      await waitUntilAtTop(page, 'fullText.list', 'fullText.block.17.2'),
     ).toBe(true);
   });
 
   test('keeps the paragraph at the top when pinyin is turned on', async () => {
     const page = await openAtSection(14);
-    await wheelToTop(page, 'fullText.body', 'fullText.block.14.2');
+    await wheelToTop(page, 'fullText.list', 'fullText.block.14.2');
     await pressElements(
       page,
       'fullText.parallel',
@@ -150,7 +150,7 @@ describe('the whole sutra', () => {
     );
     await getElement(page, 'pinyin.paragraph').waitFor();
     expect(
-      await waitUntilAtTop(page, 'fullText.body', 'fullText.block.14.2'),
+      await waitUntilAtTop(page, 'fullText.list', 'fullText.block.14.2'),
     ).toBe(true);
   });
 
@@ -166,7 +166,7 @@ describe('the whole sutra', () => {
     expect(
       await waitUntilAtTop(
         page,
-        'fullText.body',
+        'fullText.list',
         `fullText.block.18.${paragraphIndex + 1}`,
       ),
     ).toBe(true);

@@ -1,4 +1,5 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 
 import {createSettings} from '../support/records';
 import {
@@ -17,9 +18,13 @@ async function openFullText(options) {
 
 test('starts at section 1 and renders only what is near the viewport', async () => {
   await openFullText();
-  fireEvent(screen.getByTestId('fullText.list'), 'layout', {
-    nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 700}},
-  });
+  fireEvent(
+    screen.getByTestId('fullText.list').findByType(ScrollView),
+    'layout',
+    {
+      nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 700}},
+    },
+  );
   await advanceTime();
   expect(screen.getByTestId('fullText.block.1.1')).toBeOnTheScreen();
   expect(screen.queryByTestId('fullText.block.32.1')).toBeNull();

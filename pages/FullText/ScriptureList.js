@@ -103,7 +103,7 @@ export default function ScriptureList({
   }
 
   return (
-    <View testID="fullText.body" style={styles.list}>
+    <View testID="fullText.list" style={styles.list}>
       <LegendList
         ref={listRef}
         recycleItems={false}
@@ -128,7 +128,6 @@ export default function ScriptureList({
           />
         )}
         ListFooterComponent={<View style={styles.footer} />}
-        testID="fullText.list"
       />
     </View>
   );
