@@ -16,7 +16,7 @@ async function startPreview() {
   await loadAsync(PREVIEW_FONTS);
   await Promise.all([...document.fonts].map((font) => font.load()));
   // Starts in a new task, so that building a sample state is not timed as launch.
-  await new Promise((resolve) => requestIdleCallback(resolve));
+  await new Promise((resolve) => requestIdleCallback(resolve, {timeout: 100}));
   performance.mark('launch');
   registerRootComponent(() => <App services={services} />);
 }

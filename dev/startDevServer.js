@@ -42,7 +42,9 @@ async function waitUntilListening(metroOrigin, metroProcess) {
 
 /** Serves the preview page at the root, where Metro would serve a manifest, and forwards the rest. */
 function createFrontServer(metroOrigin) {
-  const proxy = createProxyServer({target: metroOrigin});
+  // A reused connection fails if Metro closes it at that moment.
+  const agent = new http.Agent({keepAlive: false});
+  const proxy = createProxyServer({target: metroOrigin, agent});
   const server = http.createServer((request, response) => {
     if (request.url.split('?')[0] === '/') {
       response.setHeader('Content-Type', 'text/html; charset=utf-8');

@@ -94,6 +94,21 @@ test('Thai SARA AM is drawn with its ring, which shaping takes from another char
   expect(withSaraAm).toBeCloseTo(withSaraAa, 0);
 });
 
+test('a Verify result taller than the screen opens at its heading', async () => {
+  const {parameters, steps} = SCENES['source-retracted'];
+  const page = await openPage({
+    viewport: {width: 320, height: 320},
+    parameters: {...SCENE_PARAMETERS, ...parameters, size: 5},
+  });
+  await runSteps(page, steps);
+  const heading = page.getByText('This work has been retracted');
+  await heading.waitFor();
+  await page.waitForTimeout(1000);
+  const {y} = await heading.boundingBox();
+  expect(y).toBeGreaterThan(50);
+  expect(y).toBeLessThan(150);
+});
+
 test('a Thai term link is inline text, so its line wraps between words', async () => {
   const page = await openPage({parameters: {lang: 'th'}});
   await openSection(page, 5);

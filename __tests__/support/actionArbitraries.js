@@ -28,7 +28,7 @@ const draft = createRecord({
 const readEntry = createRecord({sectionId, readAt: dateTime});
 
 /** Any action that a reader can cause, other than an import. */
-export const readerAction = fc.oneof(
+const readerAction = fc.oneof(
   createRecord({
     lang,
     textSizeStep: fc.integer({min: 1, max: 5}),

@@ -55,7 +55,7 @@ export function pickValidSettings(settings) {
   );
 }
 
-export const isBookmark = (value) =>
+const isBookmark = (value) =>
   isId(value?.id) &&
   isSectionId(value.sectionId) &&
   isDateTime(value.createdAt);
@@ -63,13 +63,13 @@ export const isBookmark = (value) =>
 export const isPosition = (value) =>
   isSectionId(value?.sectionId) && isOffset(value.scrollOffset);
 
-export const isProgress = (value) =>
+const isProgress = (value) =>
   isPosition(value) && isDateTime(value.lastOpenedAt);
 
-export const isReadEntry = (value) =>
+const isReadEntry = (value) =>
   isSectionId(value?.sectionId) && isDateTime(value.readAt);
 
-export const isQuizAttempt = (value) =>
+const isQuizAttempt = (value) =>
   isId(value?.id) &&
   isSectionId(value.sectionId) &&
   LANGUAGE_CODES.includes(value.lang) &&

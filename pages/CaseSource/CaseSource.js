@@ -48,9 +48,9 @@ export default function CaseSource({navigation, route}) {
   const scrollViewRef = useRef(null);
 
   // On a short screen the result appears below the edge.
-  function revealResult() {
+  function revealResult({nativeEvent: {layout}}) {
     if (isRequested) {
-      scrollViewRef.current.scrollToEnd({animated: !isMotionReduced});
+      scrollViewRef.current.scrollTo({y: layout.y, animated: !isMotionReduced});
     }
   }
 
@@ -58,10 +58,7 @@ export default function CaseSource({navigation, route}) {
     <Page
       testID="source"
       header={<PageHeader title={getText('source.title')} />}>
-      <ScrollView
-        ref={scrollViewRef}
-        onContentSizeChange={revealResult}
-        contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         <StyledText
           variant="overline"
           color="textSecondary"
@@ -116,7 +113,11 @@ export default function CaseSource({navigation, route}) {
             />
           )}
         </ButtonRow>
-        <VerificationResult status={status} check={check} />
+        <VerificationResult
+          status={status}
+          check={check}
+          onLayout={revealResult}
+        />
         <StyledText variant="caption" color="textSecondary">
           {getText(source.doi ? 'source.privacy' : 'source.noDoi')}
         </StyledText>

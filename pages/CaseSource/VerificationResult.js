@@ -65,7 +65,7 @@ function WorkRecord({check}) {
   );
 }
 
-export default function VerificationResult({status, check}) {
+export default function VerificationResult({status, check, onLayout}) {
   const {colors, getText} = usePresentation();
   const outcome = OUTCOMES[check?.isRetracted ? 'retracted' : status];
   const title = outcome && getText(outcome.titleKey);
@@ -74,7 +74,11 @@ export default function VerificationResult({status, check}) {
     return null;
   }
   return (
-    <Card tint={outcome.tint} testID="source.result" style={styles.card}>
+    <Card
+      tint={outcome.tint}
+      testID="source.result"
+      onLayout={onLayout}
+      style={styles.card}>
       <View style={styles.heading}>
         {outcome.icon ? (
           <Icon name={outcome.icon} size={22} color={outcome.color} />

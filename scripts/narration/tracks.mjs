@@ -14,7 +14,7 @@ export function computeHash(value) {
   return hash.digest('hex').slice(0, HASH_LENGTH);
 }
 
-export function readSectionTracks(sectionId, lang) {
+function readSectionTracks(sectionId, lang) {
   const paddedId = String(sectionId).padStart(2, '0');
   const section = readJson(
     `${CONTENT_DIRECTORY}/${lang}/sections/${paddedId}.json`,
